@@ -1,0 +1,6 @@
+module.exports = {
+  printWidth: 150,
+  singleQuote: true,
+  trailingComma: 'es5',
+  bracketSameLine: true,
+};

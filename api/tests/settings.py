@@ -1,0 +1,1 @@
+from dev.settings import *  # noqa: F403

@@ -1,0 +1,28 @@
+const { defineConfig } = require('@playwright/test');
+const { findChromium } = require('./app/dev/findChromium');
+const { API_URL, PREVIEW_URL, environment } = require('./e2e/environment');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  // The scheduled jobs that tests trigger act on every account, so tests cannot overlap.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    viewport: { width: 1100, height: 920 },
+    timezoneId: 'Asia/Kolkata',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+  },
+  webServer: {
+    command: 'node dev/start.js --reset --no-reload --without metro,beat',
+    env: environment,
+    url: `${API_URL}/health`,
+    timeout: 180_000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
+  },
+});
