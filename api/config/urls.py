@@ -11,3 +11,7 @@ urlpatterns = [
     path("", include("notifications.urls")),
     path("", include("sharing.urls")),
 ]
+
+handler400 = "config.error_handlers.handle_bad_request"
+handler404 = "config.error_handlers.handle_not_found"
+handler500 = "config.error_handlers.handle_server_error"

@@ -1,9 +1,25 @@
-import os
+from dev.environment import load_dev_environment
 
-os.environ.setdefault("DATABASE_URL", "postgres://postgres@127.0.0.1:5432/peshi_dev")
-os.environ.setdefault("REDIS_URL", "redis://127.0.0.1:6379/0")
+load_dev_environment()
 
-from config.settings.base import *  # noqa: E402, F403
+from config.settings.base import *
+from config.settings.base import INSTALLED_APPS, REST_FRAMEWORK, env
 
-DEBUG = True
+# DEBUG stays off, because its HTML error pages would replace the JSON errors. Tracebacks are logged.
 SECRET_KEY = "dev-only-secret-key-that-production-never-uses"
+# 10.0.2.2 is the host's loopback interface as seen from an Android emulator.
+ALLOWED_HOSTS = ["127.0.0.1", "localhost", "10.0.2.2"]
+PUBLIC_URL = f"http://127.0.0.1:{env.int('API_PORT')}"
+
+INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+ROOT_URLCONF = "dev.urls"
+REST_FRAMEWORK = {**REST_FRAMEWORK, "DEFAULT_THROTTLE_RATES": {"sign_in": None}}
+WHITENOISE_AUTOREFRESH = True
+WHITENOISE_USE_FINDERS = True
+
+EMAIL_BACKEND = "dev.email_backend.RecordingEmailBackend"
+DEFAULT_FROM_EMAIL = "Peshi <no-reply@example.com>"
+OPERATOR_EMAIL = "operator@example.com"
+
+PASSKEY_RP_ID = "localhost"
+PASSKEY_WEB_ORIGIN = f"http://localhost:{env.int('PREVIEW_PORT')}"

@@ -1,0 +1,11 @@
+import factory
+
+from accounts.models import User
+
+
+class UserFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = User
+
+    email = factory.Sequence(lambda index: f"advocate{index}@example.com")
+    name = "Meera Rao"

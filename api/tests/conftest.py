@@ -1,0 +1,38 @@
+import pytest
+from django.conf import settings
+from redis import Redis
+from rest_framework.test import APIClient
+
+from accounts.authentication import create_session_token
+from tests.accounts.factories import UserFactory
+
+
+@pytest.fixture(autouse=True)
+def flush_redis():
+    with Redis.from_url(settings.REDIS_URL) as redis:
+        redis.flushdb()
+
+
+@pytest.fixture
+def user(db):
+    return UserFactory()
+
+
+@pytest.fixture
+def anonymous_client(db):
+    return APIClient()
+
+
+@pytest.fixture
+def create_api_client(db):
+    def create_client(user):
+        client = APIClient()
+        client.credentials(HTTP_AUTHORIZATION=f"Bearer {create_session_token(user)}")
+        return client
+
+    return create_client
+
+
+@pytest.fixture
+def api_client(create_api_client, user):
+    return create_api_client(user)
