@@ -1,5 +1,9 @@
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import App from './src/App';
+import { device } from './src/native/device';
 
-AppRegistry.registerComponent(appName, () => App);
+const Root = () => <App device={device} />;
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -4,9 +4,17 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Peshi preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./page.css" />
+    <link rel="stylesheet" href="./phone/phone.css" />
+    <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <main id="phone" data-testid="phone">
+      <div id="app"></div>
+      <div id="system-ui"></div>
+    </main>
+    <div id="panel"></div>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

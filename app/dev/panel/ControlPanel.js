@@ -1,0 +1,38 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import CopyButton from './CopyButton';
+import PhoneSection from './PhoneSection';
+import Section from './Section';
+import SignInSection from './SignInSection';
+import { TEST_CNRS } from './testData';
+
+// react-query's online state is global, and the panel must keep working while the app is offline.
+const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } } });
+
+const ControlPanel = () => {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <button className="panel-toggle" aria-label="Control panel" aria-expanded={isExpanded} onClick={() => setIsExpanded(!isExpanded)} />
+      <aside data-testid="panel">
+        <header>
+          <h1>Peshi preview</h1>
+          <p className="hint">The real app and server, with a simulated phone, court and message gateways.</p>
+        </header>
+        <div className="column">
+          <SignInSection />
+          <Section title="CNRs to try">
+            {TEST_CNRS.map((cnr) => (
+              <CopyButton key={cnr} text={cnr} />
+            ))}
+          </Section>
+        </div>
+        <div className="column">
+          <PhoneSection />
+        </div>
+      </aside>
+    </QueryClientProvider>
+  );
+};
+
+export default ControlPanel;
