@@ -3,6 +3,7 @@ from typing import Any
 
 from celery import Task
 from django.db import transaction
+from kombu import Producer
 from kombu.exceptions import OperationalError
 
 logger = logging.getLogger(__name__)
@@ -22,6 +23,6 @@ def enqueue_after_commit(task: "Task[..., Any]", *args: Any) -> None:
 def _publish_task(task: "Task[..., Any]", args: tuple[Any, ...]) -> None:
     try:
         with task.app.connection_for_write(transport_options=PUBLISH_TRANSPORT_OPTIONS) as connection:
-            task.apply_async(args, connection=connection, retry=False)
+            task.apply_async(args, producer=Producer(connection), retry=False)
     except OperationalError as error:
         logger.warning("task=%s was not published: %s", task.name, error)

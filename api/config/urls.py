@@ -1,6 +1,11 @@
+from django.contrib import admin
 from django.urls import include, path
 
+from config.views import HealthView
+
 urlpatterns = [
+    path("admin/", admin.site.urls),
+    path("health", HealthView.as_view()),
     path("", include("accounts.urls")),
     path("", include("sync.urls")),
     path("", include("cases.urls")),

@@ -4,6 +4,7 @@ load_dev_environment()
 
 from config.settings.base import *
 from config.settings.base import INSTALLED_APPS, REST_FRAMEWORK, env
+from dev.ecourts.settings import *
 
 # DEBUG stays off, because its HTML error pages would replace the JSON errors. Tracebacks are logged.
 SECRET_KEY = "dev-only-secret-key-that-production-never-uses"
@@ -11,9 +12,9 @@ SECRET_KEY = "dev-only-secret-key-that-production-never-uses"
 ALLOWED_HOSTS = ["127.0.0.1", "localhost", "10.0.2.2"]
 PUBLIC_URL = f"http://127.0.0.1:{env.int('API_PORT')}"
 
-INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+INSTALLED_APPS = [*INSTALLED_APPS, "dev", "dev.ecourts"]
 ROOT_URLCONF = "dev.urls"
-REST_FRAMEWORK = {**REST_FRAMEWORK, "DEFAULT_THROTTLE_RATES": {"sign_in": None}}
+REST_FRAMEWORK = {**REST_FRAMEWORK, "DEFAULT_THROTTLE_RATES": {"sign_in": None, "admin_sign_in": None}}
 WHITENOISE_AUTOREFRESH = True
 WHITENOISE_USE_FINDERS = True
 

@@ -6,6 +6,8 @@ from rest_framework.test import APIClient
 from accounts.authentication import create_session_token
 from tests.accounts.factories import UserFactory
 
+pytest_plugins = ["tests.courts.fixtures"]
+
 
 @pytest.fixture(autouse=True)
 def flush_redis():

@@ -11,6 +11,8 @@ from dev.settings import *
 from dev.settings import REST_FRAMEWORK
 
 REST_FRAMEWORK = {**REST_FRAMEWORK, "TEST_REQUEST_DEFAULT_FORMAT": "json"}
+# A test has a court source only through the `fake_ecourts` fixture.
+ECOURTS_API_URL = ""
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

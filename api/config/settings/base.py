@@ -7,6 +7,7 @@ from typing import Any
 import environ
 
 from config.settings.courts import *
+from config.settings.logs import *
 from config.settings.schedule import *
 
 env = environ.Env()
@@ -97,12 +98,20 @@ AUTH_USER_MODEL = "accounts.User"
 # A token ends when its device session is deleted, not by expiry.
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(days=3650)}
 
+PASSKEY_RP_ID = env.str("PASSKEY_RP_ID", "")
+PASSKEY_WEB_ORIGIN = f"https://{PASSKEY_RP_ID}"
+APPLE_TEAM_ID = env.str("APPLE_TEAM_ID", "")
+# SHA-256 of each signing certificate, as colon-separated hexadecimal.
+ANDROID_CERTIFICATE_FINGERPRINTS = env.list("ANDROID_CERTIFICATE_FINGERPRINTS", default=[])
+
 REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.BearerAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["config.parsers.DepthLimitedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    # Per client address. A court's Wi-Fi is one address for hundreds of advocates.
+    "DEFAULT_THROTTLE_RATES": {"sign_in": "600/hour", "admin_sign_in": "20/hour"},
     "EXCEPTION_HANDLER": "config.error_handlers.handle_api_exception",
     "URL_FORMAT_OVERRIDE": None,
 }

@@ -1,3 +1,7 @@
 """Periodic tasks. Beat can skip or delay a run, so each task runs often and asks the database what is due."""
 
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, object]] = {}
+from celery.schedules import crontab
+
+CELERY_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
+    "purge_expired_credentials": {"task": "accounts.tasks.purge_expired_credentials", "schedule": crontab(minute=20)},
+}
