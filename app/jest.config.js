@@ -1,3 +1,12 @@
+// These packages publish untranspiled or ES module sources.
+const TRANSFORMED_PACKAGES = ['react-native[^/]*', '@react-native[^/]*', '@react-navigation', '@shopify/flash-list', 'lucide-react-native', 'uuid'];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/test/SqliteEnvironment.js',
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup', '<rootDir>/test/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };

@@ -1,0 +1,52 @@
+export default [
+  'CREATE TABLE server_cases (id TEXT PRIMARY KEY, data TEXT NOT NULL)',
+  // AUTOINCREMENT never reuses an id, so a late response cannot clear a newer mutation.
+  `CREATE TABLE outbox (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    case_id TEXT,
+    type TEXT NOT NULL,
+    record_key TEXT,
+    payload TEXT NOT NULL,
+    error TEXT,
+    created_at TEXT NOT NULL
+  )`,
+  'CREATE INDEX outbox_by_case ON outbox (case_id)',
+  'CREATE TABLE case_aliases (id TEXT PRIMARY KEY, case_id TEXT NOT NULL)',
+  'CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
+
+  // The tables below are derived from server_cases and outbox.
+  `CREATE TABLE cases (
+    id TEXT PRIMARY KEY,
+    role TEXT NOT NULL,
+    cnr TEXT,
+    status TEXT NOT NULL,
+    is_fetched INTEGER NOT NULL,
+    effective_next_hearing TEXT,
+    conflicting_next_hearing TEXT,
+    disposed_at TEXT,
+    sort_key TEXT NOT NULL,
+    header TEXT NOT NULL
+  )`,
+  'CREATE INDEX cases_by_list_order ON cases (role, status, is_fetched, effective_next_hearing, conflicting_next_hearing, disposed_at, sort_key, id)',
+  'CREATE INDEX cases_by_cnr ON cases (role, cnr, id)',
+  'CREATE TABLE case_days (case_id TEXT NOT NULL, date TEXT NOT NULL, PRIMARY KEY (case_id, date)) WITHOUT ROWID',
+  'CREATE INDEX case_days_by_date ON case_days (date)',
+  'CREATE TABLE judgments (case_id TEXT NOT NULL, data TEXT NOT NULL)',
+  'CREATE INDEX judgments_by_case ON judgments (case_id)',
+  "CREATE INDEX judgments_by_date ON judgments (data ->> 'date')",
+  'CREATE TABLE clients (case_id TEXT NOT NULL, data TEXT NOT NULL)',
+  'CREATE INDEX clients_by_case ON clients (case_id)',
+  'CREATE TABLE attachments (case_id TEXT NOT NULL, data TEXT NOT NULL)',
+  'CREATE INDEX attachments_by_case ON attachments (case_id)',
+  `CREATE TABLE case_search (
+    field TEXT NOT NULL,
+    case_id TEXT NOT NULL,
+    role TEXT NOT NULL,
+    sort_key TEXT NOT NULL,
+    reference TEXT NOT NULL,
+    words TEXT NOT NULL,
+    phonetic_words TEXT NOT NULL,
+    phonetic_phrases TEXT NOT NULL,
+    PRIMARY KEY (field, case_id)
+  ) WITHOUT ROWID`,
+];
