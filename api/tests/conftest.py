@@ -1,3 +1,5 @@
+import socket
+
 import pytest
 from django.conf import settings
 from redis import Redis
@@ -38,3 +40,17 @@ def create_api_client(db):
 @pytest.fixture
 def api_client(create_api_client, user):
     return create_api_client(user)
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that is bound but not listening, so that it refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture
+def redis_outage(settings, closed_port):
+    settings.REDIS_URL = settings.CELERY_BROKER_URL = f"redis://127.0.0.1:{closed_port}/1"
+    settings.CACHES = {"default": {**settings.CACHES["default"], "LOCATION": settings.REDIS_URL}}
