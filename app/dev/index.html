@@ -7,6 +7,7 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./page.css" />
     <link rel="stylesheet" href="./phone/phone.css" />
+    <link rel="stylesheet" href="./phone/systemViews.css" />
     <link rel="stylesheet" href="./panel/panel.css" />
   </head>
   <body>
@@ -15,6 +16,7 @@
       <div id="system-ui"></div>
     </main>
     <div id="panel"></div>
+    <input id="file-input" type="file" hidden />
     <script type="module" src="./main.js"></script>
   </body>
 </html>

@@ -1,20 +1,29 @@
+// This comes first, because libraries read `Dimensions` while they load.
+import './phone/confineAppToPhone';
 import { Provider } from 'jotai';
 import { createRoot } from 'react-dom/client';
 import App from '../src/App';
 import { device } from './fakes/device';
 import { installOfflineSwitch } from './fakes/network';
 import ControlPanel from './panel/ControlPanel';
-import { confineAppToPhone } from './phone/confineAppToPhone';
+import { addFallbackFonts } from './phone/addFallbackFonts';
+import PermissionPrompt from './phone/PermissionPrompt';
 import StatusBar from './phone/StatusBar';
 import { previewStore } from './previewStore';
 
 const renderInto = (elementId, content) => createRoot(document.getElementById(elementId)).render(content);
 
-confineAppToPhone(document.getElementById('phone'));
+addFallbackFonts();
 installOfflineSwitch();
 
 renderInto('app', <App device={device} />);
-renderInto('system-ui', <StatusBar />);
+renderInto(
+  'system-ui',
+  <Provider store={previewStore}>
+    <StatusBar />
+    <PermissionPrompt />
+  </Provider>
+);
 renderInto(
   'panel',
   <Provider store={previewStore}>

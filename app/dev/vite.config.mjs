@@ -1,6 +1,7 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig, transformWithOxc } from 'vite';
 import { dropOfflineRequests } from './server/dropOfflineRequests.mjs';
+import { servePdfPrinter } from './server/servePdfPrinter.mjs';
 
 const API_URL = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
 // Libraries ship their browser implementations as `.web.*` files. The app has none.
@@ -18,7 +19,7 @@ const compileJsxInJs = () => ({
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   clearScreen: false,
-  plugins: [compileJsxInJs(), react(), dropOfflineRequests()],
+  plugins: [compileJsxInJs(), react(), dropOfflineRequests(), servePdfPrinter()],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
   optimizeDeps: {

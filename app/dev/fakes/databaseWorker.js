@@ -13,6 +13,9 @@ const acquirePoolLock = () =>
       .catch(() => reject(new Error('The preview database is locked by another tab. Close that tab and reload.')));
   });
 
+// SQLite warns at start-up that its other OPFS driver, which the pool does not use, needs a cross-origin isolated page.
+self.sqlite3ApiConfig = { warn: console.debug };
+
 const poolPromise = acquirePoolLock()
   .then(() => initializeSqlite())
   .then((sqlite) => sqlite.installOpfsSAHPoolVfs({}));

@@ -1,10 +1,18 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
+import CalendarSection from './CalendarSection';
 import CopyButton from './CopyButton';
+import CourtSection from './CourtSection';
+import JobsSection from './JobsSection';
+import MessagesSection from './MessagesSection';
+import OpenedLinksSection from './OpenedLinksSection';
+import OperatorSection from './OperatorSection';
 import PhoneSection from './PhoneSection';
 import Section from './Section';
+import SharedItemsSection from './SharedItemsSection';
 import SignInSection from './SignInSection';
 import { TEST_CNRS } from './testData';
+import WhatsAppSection from './WhatsAppSection';
 
 // react-query's online state is global, and the panel must keep working while the app is offline.
 const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always' } } });
@@ -21,14 +29,22 @@ const ControlPanel = () => {
         </header>
         <div className="column">
           <SignInSection />
-          <Section title="CNRs to try">
+          <Section title="CNRs to try" isOpen>
             {TEST_CNRS.map((cnr) => (
               <CopyButton key={cnr} text={cnr} />
             ))}
           </Section>
+          <MessagesSection />
         </div>
         <div className="column">
           <PhoneSection />
+          <SharedItemsSection />
+          <OpenedLinksSection />
+          <CourtSection />
+          <JobsSection />
+          <OperatorSection />
+          <WhatsAppSection />
+          <CalendarSection />
         </div>
       </aside>
     </QueryClientProvider>

@@ -8,6 +8,7 @@
     box-sizing: border-box;
     margin: 0;
   }
+
   aside {
     display: grid;
     grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
@@ -18,25 +19,31 @@
     overflow-y: auto;
     scrollbar-width: thin;
   }
+
   header {
     grid-column: 1 / -1;
   }
+
   h1 {
     font:
       22px/30px PlusJakartaSans-ExtraBold,
       sans-serif;
   }
+
   h2 {
     font: 14px/20px var(--font-bold);
   }
+
   strong {
     font: 1em var(--font-bold);
   }
+
   a {
     color: var(--primary);
   }
+
   .column,
-  section,
+  .section-body,
   form,
   ul {
     display: flex;
@@ -44,22 +51,59 @@
     gap: 8px;
     min-width: 0;
   }
+
   .column {
     gap: 12px;
   }
-  section {
-    padding: 14px 16px 16px;
+
+  summary {
+    display: flex;
+    align-items: center;
+    gap: 8px;
+    padding: 12px 16px;
+    cursor: pointer;
+  }
+
+  summary > svg {
+    margin-left: auto;
+    color: var(--text-muted);
+  }
+
+  [open] > summary > svg {
+    rotate: 180deg;
+  }
+
+  .count {
+    padding: 0 7px;
+    border-radius: 9px;
+    background: var(--primary-soft);
+    color: var(--primary);
+    font: 11px/18px var(--font-bold);
+  }
+
+  .section-body {
+    padding: 0 16px 14px;
+  }
+
+  output:empty {
+    display: none;
+  }
+
+  details {
     border-radius: 16px;
     background: var(--surface);
   }
+
   .hint {
     color: var(--text-muted);
     font-size: 12px;
     overflow-wrap: anywhere;
   }
+
   .error {
     color: var(--accent);
   }
+
   button,
   input,
   select {
@@ -72,6 +116,7 @@
     color: inherit;
     font: inherit;
   }
+
   button {
     border: 0;
     background: var(--primary-soft);
@@ -79,20 +124,25 @@
     font-family: var(--font-bold);
     cursor: pointer;
   }
+
   button:hover {
     filter: brightness(0.96);
   }
+
   button:is(:active, :disabled) {
     opacity: 0.6;
   }
+
   .actions {
     display: flex;
     flex-wrap: wrap;
     gap: 6px;
   }
+
   .actions > * {
     flex: auto;
   }
+
   .setting,
   .copy {
     display: flex;
@@ -101,9 +151,15 @@
     gap: 12px;
     min-height: 32px;
   }
-  .setting > :is(input, select) {
-    width: 160px;
+
+  .setting > select {
+    width: 120px;
   }
+
+  .setting > input {
+    width: 184px;
+  }
+
   .setting > [type='checkbox'] {
     width: 40px;
     min-height: 24px;
@@ -114,16 +170,19 @@
     cursor: pointer;
     transition: background 0.15s;
   }
+
   .setting > :checked {
     background-color: var(--primary);
     background-position: right;
   }
+
   .copy {
     background: var(--card);
     color: inherit;
     font-family: inherit;
     user-select: text;
   }
+
   .sign-in-code {
     display: grid;
     place-content: center;
@@ -134,12 +193,14 @@
     background: var(--primary-soft);
     text-align: center;
   }
+
   .sign-in-code .copy {
     background: none;
     color: var(--primary);
     font: 30px/38px var(--font-bold);
     letter-spacing: 4px;
   }
+
   ul {
     max-height: 260px;
     padding: 0;
@@ -147,6 +208,7 @@
     list-style: none;
     scrollbar-width: thin;
   }
+
   li {
     padding: 8px 10px;
     border-radius: 8px;
@@ -154,6 +216,7 @@
     overflow-wrap: anywhere;
     white-space: pre-line;
   }
+
   .panel-toggle {
     display: none;
   }
@@ -169,6 +232,7 @@
       padding-inline: 20px;
       background: var(--page);
     }
+
     .panel-toggle {
       position: fixed;
       top: 10px;
@@ -181,9 +245,11 @@
       background: #000;
       color: #fff9;
     }
+
     .panel-toggle::before {
       content: '···';
     }
+
     [aria-expanded='false'] + aside {
       display: none;
     }

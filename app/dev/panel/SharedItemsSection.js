@@ -1,0 +1,17 @@
+import { useAtomValue } from 'jotai';
+import { sharedItemsAtom } from '../fakes/shareSheet';
+import ListSection from './ListSection';
+
+const SharedItemsSection = () => {
+  const items = useAtomValue(sharedItemsAtom).map(({ id, name, url, text }) => ({
+    id,
+    content: text ?? (
+      <a href={url} download={name}>
+        {name}
+      </a>
+    ),
+  }));
+  return <ListSection title="Sent to other apps" emptyHint="Files and text that the app shares or opens can be downloaded here." items={items} />;
+};
+
+export default SharedItemsSection;
