@@ -13,6 +13,8 @@ INVALID_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1b\x7f\ud800-\udfff\ufeff\ufff
 # html.unescape alone also decodes names without a semicolon, which would corrupt "A&notary".
 HTML_ENTITY = re.compile(r"&(?:[A-Za-z][A-Za-z0-9]{1,30}|#[0-9]{1,7}|#[xX][0-9A-Fa-f]{1,6});")
 MASKED_NAME = re.compile(r"[Xx]{4,}|[A-Za-z0-9+/]{10,}={1,2}")
+# Case-sensitive, because "VS" is also a pair of initials.
+VERSUS_SEPARATOR = re.compile(r"(?:^| )(?:Vs\.?|[Vv]ersus)(?: |$)")
 POSITIVE_INTEGER = re.compile(r"0*([1-9][0-9]{0,14})")
 
 
@@ -31,14 +33,20 @@ def clean_multiline_text(value: object) -> str:
 
 def clean_party(value: object) -> str:
     """Return a party's name, or MASKED_PARTY when the court replaced it with X characters or Base64 ciphertext."""
-    name = clean_text(value)
+    name = clean_text(value).strip(", ")
     return MASKED_PARTY if MASKED_NAME.fullmatch(name) else name
 
 
 def clean_advocates(values: Iterable[object]) -> tuple[str, ...]:
     """Return the distinct names among `values`, without masked names and placeholders such as "-"."""
-    names = (clean_party(value).strip(", ") for value in values)
+    names = map(clean_party, values)
     return tuple(dict.fromkeys(name for name in names if name != MASKED_PARTY and any(map(str.isalpha, name))))
+
+
+def split_sides(value: object) -> tuple[str, str]:
+    """Split "A Vs B" into the names on the petitioner's and the respondent's side."""
+    petitioner_side, *respondent_side = VERSUS_SEPARATOR.split(clean_text(value), maxsplit=1)
+    return clean_party(petitioner_side), clean_party("".join(respondent_side))
 
 
 def clean_case_type(value: object) -> str:
@@ -75,5 +83,8 @@ def format_fir(number: object, year: object, police_station: object) -> str | No
 
 def format_act(name: object, sections: object) -> str:
     """Return, for example, "Indian Penal Code: 323, 506"."""
-    section_list = ", ".join(filter(None, map(str.strip, clean_text(sections).split(","))))
-    return ": ".join(filter(None, [clean_text(name).strip(",\\ "), section_list.strip("- ")]))
+    act_name = clean_text(name).strip("-,\\ ")
+    section_list = ", ".join(filter(None, (section.strip("- ") for section in clean_text(sections).split(","))))
+    if not section_list:
+        return act_name
+    return f"{act_name}: {section_list}" if act_name else f"Section {section_list}"

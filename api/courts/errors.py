@@ -6,6 +6,10 @@ class CaseNotFoundError(CourtError):
     """The court answered that it has no such record."""
 
 
+class InvalidCnrError(CaseNotFoundError):
+    """The court rejected a CNR as malformed."""
+
+
 class OrderNotUploadedError(CourtError):
     """The court has no PDF for the order."""
 
