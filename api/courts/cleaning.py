@@ -15,7 +15,7 @@ HTML_ENTITY = re.compile(r"&(?:[A-Za-z][A-Za-z0-9]{1,30}|#[0-9]{1,7}|#[xX][0-9A-
 MASKED_NAME = re.compile(r"[Xx]{4,}|[A-Za-z0-9+/]{10,}={1,2}")
 # Case-sensitive, because "VS" is also a pair of initials.
 VERSUS_SEPARATOR = re.compile(r"(?:^| )(?:Vs\.?|[Vv]ersus)(?: |$)")
-POSITIVE_INTEGER = re.compile(r"0*([1-9][0-9]{0,14})")
+POSITIVE_INTEGER = re.compile(r"0*([1-9][0-9]{0,8})")
 
 
 def clean_text(value: object) -> str:

@@ -11,8 +11,18 @@ GENERATED_ROW_COUNT = 12
 SUNDAY = 7
 CRIMINAL_KIND_CODE = "3"
 PARTY_NAMES = (
-    "Basavaraju M", "Chandrakala", "Devaraja Urs", "Fathima Begum", "Girish Kumar H S", "Hemavathi",
-    "Jayamma", "Kaveri Agro Traders", "Mahadevaswamy", "Nagarathna", "Puttaswamy Gowda", "Syed Rafiq",
+    "Basavaraju M",
+    "Chandrakala",
+    "Devaraja Urs",
+    "Fathima Begum",
+    "Girish Kumar H S",
+    "Hemavathi",
+    "Jayamma",
+    "Kaveri Agro Traders",
+    "Mahadevaswamy",
+    "Nagarathna",
+    "Puttaswamy Gowda",
+    "Syed Rafiq",
 )
 ADVOCATE_NAMES = ("B S Prakash", "H N Vinutha", "K R Shivanna", "M Asha Rani", "T Nazeer Ahmed")
 PURPOSES = ("Appearance", "Arguments", "Evidence", "Hearing", "Orders")

@@ -4,7 +4,6 @@ import base64
 from collections.abc import Callable
 from typing import Any
 
-
 from courts.errors import CaseNotFoundError, SourceUnavailableError
 from courts.open_api import endpoints
 from courts.open_api.payloads import list_objects
@@ -15,8 +14,22 @@ from dev.ecourts.models import FakeCourtRecord
 from dev.ecourts.order_pdf import build_order_pdf
 
 STATUS_KEYS = (
-    "cino", "type_name", "fil_no", "fil_year", "reg_no", "reg_year", "date_of_filing", "date_of_decision",
-    "date_last_list", "date_next_list", "pend_disp", "desgname", "court_no", "purpose_name", "pet_name", "res_name",
+    "cino",
+    "type_name",
+    "fil_no",
+    "fil_year",
+    "reg_no",
+    "reg_year",
+    "date_of_filing",
+    "date_of_decision",
+    "date_last_list",
+    "date_next_list",
+    "pend_disp",
+    "desgname",
+    "court_no",
+    "purpose_name",
+    "pet_name",
+    "res_name",
 )
 
 
