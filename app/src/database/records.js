@@ -1,0 +1,34 @@
+import { NO_LIMIT, parseListRow } from './caseList';
+
+const DEFAULT_SUGGESTION_LIMIT = 5;
+
+const parseRecord = (row) => ({ ...JSON.parse(row.data), caseId: row.case_id });
+
+/** Returns the judgments of all cases, newest first, each with the list row of its case as `courtCase`. */
+export const listJudgments = async (database, { kind = null, limit = NO_LIMIT }) => {
+  const rows = await database.query(
+    `SELECT case_id, data, header FROM judgments JOIN cases ON id = case_id
+    WHERE ?1 IS NULL OR data ->> 'kind' = ?1
+    ORDER BY data ->> 'date' DESC, case_id LIMIT ?2`,
+    [kind, limit]
+  );
+  return rows.map((row) => ({ ...parseRecord(row), courtCase: parseListRow(row) }));
+};
+
+export const listAttachments = async (database) => {
+  const rows = await database.query('SELECT case_id, data FROM attachments');
+  return rows.map(parseRecord);
+};
+
+/** Returns the clients of cases other than `caseId` whose name contains `name`: the latest record of each name and mobile. */
+export const listClientSuggestions = async (database, { name, caseId, limit = DEFAULT_SUGGESTION_LIMIT }) => {
+  if (!name.trim()) return [];
+  const rows = await database.query(
+    `SELECT case_id, data, lower(data ->> 'name') AS name, max(data ->> 'updatedAt') FROM clients
+    WHERE case_id <> ?2 AND instr(name, lower(?1))
+    GROUP BY name, data ->> 'mobile'
+    ORDER BY instr(name, lower(?1)), name LIMIT ?3`,
+    [name.trim(), caseId, limit]
+  );
+  return rows.map(parseRecord);
+};
