@@ -1,0 +1,120 @@
+import { atom, useAtomValue, useStore } from 'jotai';
+import { useCallback, useMemo } from 'react';
+import { getUser } from '../database/user';
+import { closeAccount, openAccount, updateUser } from '../services/account';
+import {
+  expireSession,
+  loadExpiredEmail,
+  loadSession,
+  removeAccountFromDevice,
+  requestSignInCode,
+  revokeSignedOutTokens,
+  saveSession,
+  verifySignInCode,
+} from '../services/session';
+import { addSyncTriggers } from '../sync/syncTriggers';
+import { useDevice } from './device';
+
+const INITIAL_SESSION = { status: 'loading', error: null, expiredEmail: null };
+
+const sessionAtom = atom(INITIAL_SESSION);
+// The account and the user keep their values after sign-out, for the screens that render once more before they unmount.
+const accountAtom = atom(null);
+const userAtom = atom(null);
+// The functions that remove the listeners of the signed-in account.
+const unsubscribersAtom = atom([]);
+
+const setStatus = (store, status, details) => store.set(sessionAtom, { ...INITIAL_SESSION, status, ...details });
+
+const isAccountActive = (store, account) => store.get(accountAtom) === account && store.get(unsubscribersAtom).length > 0;
+
+const removeListeners = (store) => {
+  store.get(unsubscribersAtom).forEach((unsubscribe) => unsubscribe());
+  store.set(unsubscribersAtom, []);
+};
+
+const reloadUser = async (store, { database }) => {
+  const user = await getUser(database);
+  if (JSON.stringify(user) !== JSON.stringify(store.get(userAtom))) store.set(userAtom, user);
+};
+
+const expireAccount = async (store, account) => {
+  // Parallel requests each get a 401, and a late one can arrive after the next sign-in.
+  if (!isAccountActive(store, account)) return;
+  const expiredEmail = store.get(userAtom).email;
+  removeListeners(store);
+  setStatus(store, 'signedOut', { expiredEmail });
+  await Promise.all([closeAccount(account), expireSession(account.device, expiredEmail)]);
+};
+
+const activateSession = async (store, device, session) => {
+  const account = await openAccount(device, session, () => expireAccount(store, account).catch(console.warn));
+  await reloadUser(store, account);
+  const unsubscribeFromUser = account.database.subscribe(['sync_state', 'outbox'], () => reloadUser(store, account).catch(console.warn));
+  store.set(accountAtom, account);
+  store.set(unsubscribersAtom, [unsubscribeFromUser, addSyncTriggers(account)]);
+  setStatus(store, 'signedIn');
+};
+
+const restoreSession = async (store, device) => {
+  // An error boundary or a new Android activity mounts the app again while the account is still open.
+  if (store.get(sessionAtom).status === 'signedIn') return;
+  try {
+    const session = await loadSession(device);
+    if (session) await activateSession(store, device, session);
+    else setStatus(store, 'signedOut', { expiredEmail: await loadExpiredEmail(device) });
+  } catch (error) {
+    setStatus(store, 'failed', { error });
+  }
+  revokeSignedOutTokens(device).catch(console.warn);
+};
+
+const startSession = async (store, device, session) => {
+  await saveSession(device, session);
+  await restoreSession(store, device);
+};
+
+const signOut = async (store) => {
+  const account = store.get(accountAtom);
+  if (!isAccountActive(store, account)) return;
+  removeListeners(store);
+  await removeAccountFromDevice(account);
+  setStatus(store, 'signedOut');
+  revokeSignedOutTokens(account.device).catch(console.warn);
+};
+
+/** Returns `{status: 'loading' | 'signedOut' | 'signedIn' | 'failed', error, expiredEmail}`. `expiredEmail` is set after a 401. */
+export const useSession = () => useAtomValue(sessionAtom);
+
+export const useSessionActions = () => {
+  const store = useStore();
+  const device = useDevice();
+  return useMemo(
+    () => ({
+      restoreSession: () => restoreSession(store, device),
+      requestCode: (email) => requestSignInCode(device, email),
+      verifyCode: async (email, code) => startSession(store, device, await verifySignInCode(device, email, code)),
+      startSession: (session) => startSession(store, device, session),
+      signOut: () => signOut(store),
+    }),
+    [store, device]
+  );
+};
+
+/** Returns `{userId, database, api, sync, device, token}`, the same object for a whole session. */
+export const useAccount = () => useAtomValue(accountAtom);
+
+export const useUser = () => useAtomValue(userAtom);
+
+/** Returns the function that changes `name`, `digestTime` or `calendarSync`, offline too. */
+export const useUpdateUser = () => {
+  const store = useStore();
+  const account = useAccount();
+  return useCallback(
+    async (changes) => {
+      await updateUser(account, changes);
+      await reloadUser(store, account);
+    },
+    [store, account]
+  );
+};
