@@ -43,7 +43,7 @@ export const renderSession = async (element, { device, fakeApi }) => {
 /** Renders `element` for a signed-in `user` whose first pull has brought `cases`. */
 export const renderSignedIn = async (element, { cases = [], user = buildUser(), device = createFakeDevice() } = {}) => {
   const fakeApi = createFakeApi(user);
-  fakeApi.setResponse('GET /cases', ({ params }) => ({ data: buildCasePage({ cases: params.since ? [] : cases }) }));
+  fakeApi.setResponse('GET /cases', ({ params, token }) => ({ data: buildCasePage({ cases: token === 'token-1' && !params.since ? cases : [] }) }));
   const current = await renderSession(element, { device, fakeApi });
   await act(async () => current.actions.startSession({ token: 'token-1', user }));
   await act(async () => current.account.sync.requestSync());
