@@ -44,5 +44,6 @@ class UserAdmin(admin.ModelAdmin):
 
 admin.site.site_header = admin.site.site_title = "Peshi administration"
 admin.site.site_url = None
+admin.site.enable_nav_sidebar = False
 admin.site.login_form = ThrottledAuthenticationForm
 admin.site.unregister(Group)

@@ -26,7 +26,7 @@
       </tr>
       <tr>
         <td style="padding: 16px 24px; color: #566460; font-size: 13px; line-height: 18px; text-align: center">
-          {% block footer %}Peshi: your case diary, in step with the court record.{% endblock %}
+          {% block footer %}Your case diary, in step with the court record.{% endblock %}
         </td>
       </tr>
     </table>
