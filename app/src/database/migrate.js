@@ -1,7 +1,8 @@
 import createStore from './migrations/001_createStore';
+import createSearchIndex from './migrations/002_createSearchIndex';
 
 // Append only: a migration's position is the schema version that it produces.
-const MIGRATIONS = [createStore];
+const MIGRATIONS = [createStore, createSearchIndex];
 
 export class NewerDatabaseError extends Error {
   constructor(schemaVersion) {

@@ -1,33 +1,69 @@
-import { SEARCH_FIELDS, buildReference, buildSearchDocuments } from '../utils/searchDocument';
+import { getToday } from '../utils/dates';
+import { buildSearchDocument } from '../utils/searchDocument';
+import { NO_LIMIT, listCasesByIds } from './caseList';
+import { buildSearchExpressions } from './searchExpressions';
+
+const TOKEN_COLUMNS = ['caseNumber', 'caseType', 'petitioner', 'respondent', 'court', 'fir', 'advocate', 'other'];
+const MATCHING_ENTRIES = 'search_tokens(?) JOIN search_entries ON search_entries.id = search_tokens.rowid';
 
 // Both sort after every date.
-const UNDATED_SORT_KEY = 'A';
-const DISPOSED_SORT_KEY = 'B';
+const AWAITED_SORT_KEY = 'awaited';
+const DISPOSED_SORT_KEY = 'disposed';
 
-const getSortKey = ({ status, effectiveNextHearing }) => (status === 'disposed' ? DISPOSED_SORT_KEY : (effectiveNextHearing ?? UNDATED_SORT_KEY));
+const getSortKey = ({ status, effectiveNextHearing }) => (status === 'disposed' ? DISPOSED_SORT_KEY : (effectiveNextHearing ?? AWAITED_SORT_KEY));
 
-const buildIndexRows = (courtCase) => {
-  const caseColumns = [courtCase.id, courtCase.role, getSortKey(courtCase), buildReference(courtCase)];
-  return buildSearchDocuments(courtCase).map(({ field, words, phoneticWords, phoneticPhrases }) => [
-    field,
-    ...caseColumns,
-    words,
-    phoneticWords,
-    phoneticPhrases,
-  ]);
+const buildTokenRow = (courtCase) => {
+  const searchDocument = buildSearchDocument(courtCase);
+  return [courtCase.id, ...TOKEN_COLUMNS.map((column) => searchDocument[column].join(' '))];
 };
 
-/** Adds or replaces the index rows of whole `cases`, each with its `clients`. */
-export const indexCases = (tx, cases) =>
-  tx.query(
-    `INSERT OR REPLACE INTO case_search (field, case_id, role, sort_key, reference, words, phonetic_words, phonetic_phrases)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, value ->> 7 FROM json_each(?)`,
-    [JSON.stringify(cases.flatMap(buildIndexRows))]
-  );
+export const removeFromIndex = async (tx, caseIds) => {
+  const entries = 'search_entries WHERE case_id IN (SELECT value FROM json_each(?))';
+  await tx.query(`DELETE FROM search_tokens WHERE rowid IN (SELECT id FROM ${entries})`, [JSON.stringify(caseIds)]);
+  await tx.query(`DELETE FROM ${entries}`, [JSON.stringify(caseIds)]);
+};
 
-// Naming every field lets SQLite use the primary key.
-export const removeFromIndex = (tx, caseIds) =>
-  tx.query('DELETE FROM case_search WHERE field IN (SELECT value FROM json_each(?)) AND case_id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(SEARCH_FIELDS),
-    JSON.stringify(caseIds),
+/** Adds or replaces the index entries of whole `cases`, each with its `clients`. */
+export const indexCases = async (tx, cases) => {
+  const caseIds = cases.map(({ id }) => id);
+  await removeFromIndex(tx, caseIds);
+  await tx.query('INSERT INTO search_entries (case_id, sort_key) SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
+    JSON.stringify(cases.map((courtCase) => [courtCase.id, getSortKey(courtCase)])),
   ]);
+  await tx.query(
+    `INSERT INTO search_tokens (rowid, ${TOKEN_COLUMNS.join(', ')})
+     SELECT search_entries.id, ${TOKEN_COLUMNS.map((_, index) => `value ->> ${index + 1}`).join(', ')}
+     FROM json_each(?) JOIN search_entries ON case_id = value ->> 0`,
+    [JSON.stringify(cases.map(buildTokenRow))]
+  );
+};
+
+const countMatches = async (database, expression) => {
+  const [{ matchCount }] = await database.query('SELECT count(*) AS matchCount FROM search_tokens(?)', [expression]);
+  return matchCount;
+};
+
+const listMatchIds = async (database, expression, limit) => {
+  const rows = await database.query(
+    `SELECT case_id FROM ${MATCHING_ENTRIES} ORDER BY iif(sort_key < ?, '${AWAITED_SORT_KEY}', sort_key), case_id LIMIT ?`,
+    [expression, getToday(), limit]
+  );
+  return rows.map((row) => row.case_id);
+};
+
+/** Returns the first `limit` matches as list rows, the best first. Equal matches are ordered: by upcoming date, awaiting a date, disposed. */
+export const searchCases = (database, { query, field = 'all', role, limit = 50 }) =>
+  // One transaction, so that a pull between two of the queries cannot move a case into a second tier.
+  database.transaction(async (tx) => {
+    const { all, exact, tiers } = buildSearchExpressions({ query, field, role });
+    const totalCount = await countMatches(tx, all);
+    const exactCount = await countMatches(tx, exact);
+    const caseIds = [];
+    for (const tier of tiers) {
+      if (caseIds.length === Math.min(limit, totalCount)) break;
+      caseIds.push(...(await listMatchIds(tx, tier, limit - caseIds.length)));
+    }
+    return { rows: await listCasesByIds(tx, caseIds), totalCount, hasSimilarMatches: totalCount > exactCount };
+  });
+
+export const findMatchingCaseIds = (database, { query }) => listMatchIds(database, buildSearchExpressions({ query, field: 'all' }).all, NO_LIMIT);

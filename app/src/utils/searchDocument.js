@@ -1,72 +1,47 @@
-import { getPhoneticSpelling, stripFinalVowel } from './searchPhonetics';
+import { TAGS, tokenizeText } from './searchTokens';
 import { splitWords, stripLeadingZeros } from './searchWords';
 
 const MASKED_PARTY = 'XXXXXXX';
-const INITIALS = /\b[a-z](?:[\s./]+[a-z]\b)+/gi;
+const LAST_YEAR = /.*\b((?:19|20)\d\d)\b/;
 
-const getPartyNames = (firstParty, additionalParties = []) => [firstParty, ...additionalParties].filter((name) => name !== MASKED_PARTY);
+const tokenizeTexts = (...texts) =>
+  texts
+    .flat()
+    .filter((text) => text && text !== MASKED_PARTY)
+    .flatMap(tokenizeText);
 
-// The portal follows the abbreviation with its expansion: "O.S. - Original Suit".
-const getCompactCaseType = ({ caseType }) => splitWords((caseType ?? '').split(' - ')[0]).join('');
-
-const getCaseTypeTexts = (courtCase) => [courtCase.caseType, getCompactCaseType(courtCase)];
-
-const getYearTexts = ({ year }) => (year ? [String(year), String(year).slice(-2)] : []);
-
-const TEXT_GETTERS = {
-  caseNumber: (courtCase) => [...getCaseTypeTexts(courtCase), courtCase.caseNumber, ...getYearTexts(courtCase), courtCase.cnr],
-  caseType: getCaseTypeTexts,
-  petitioner: ({ petitioner, additionalPetitioners }) => getPartyNames(petitioner, additionalPetitioners),
-  respondent: ({ respondent, additionalRespondents }) => getPartyNames(respondent, additionalRespondents),
-  court: ({ court, establishment, district }) => [court, establishment, district],
-  fir: ({ fir }) => [fir],
-  advocate: ({ advocates = [] }) => advocates,
+const tokenizeCaseType = (caseType) => {
+  // The portal follows the abbreviation with its expansion: "O.S. - Original Suit".
+  const abbreviation = splitWords(caseType.split(' - ')[0]).join('');
+  return [...tokenizeTexts(caseType, abbreviation), TAGS.caseType + abbreviation];
 };
 
-const getOwnerTexts = ({ label, officeFileNumber, representedParty, remarks, clients = [] }) => [
-  label,
-  officeFileNumber,
-  representedParty,
-  remarks,
-  ...clients.flatMap(({ name, mobile }) => [name, mobile]),
+const tokenizeCaseNumber = (caseNumber) => [
+  ...tokenizeTexts(caseNumber),
+  ...splitWords(caseNumber).map((word) => TAGS.caseNumber + stripLeadingZeros(word)),
 ];
 
-export const SEARCH_FIELDS = ['all', ...Object.keys(TEXT_GETTERS)];
+/** Returns a year as it is typed, in full and as two digits without a leading zero. */
+const getYearForms = (year) => (year ? [String(year), String(year % 100)] : []);
 
-/** Returns each run of initials both apart and joined, so that "G B Rao", "G.B. Rao" and "GB Rao" are equivalent queries. */
-const getInitials = (text) =>
-  (text.match(INITIALS) ?? []).flatMap((initials) => {
-    const letters = initials.toLowerCase().match(/[a-z]/g);
-    return [...letters, letters.join('')];
-  });
+const tokenizeYear = (year) => getYearForms(year).flatMap((digits) => [TAGS.word + digits, TAGS.year + digits]);
 
-const analyzeText = (text) => {
-  const words = splitWords(text);
-  const spellings = words.map(getPhoneticSpelling);
+const tokenizeFir = (fir) => tokenizeTexts(fir, getYearForms(fir?.match(LAST_YEAR)?.[1]));
+
+const tokenizeOwnerFields = ({ label, officeFileNumber, representedParty, remarks, clients }) =>
+  tokenizeTexts(label, officeFileNumber, representedParty, remarks, ...clients.map(({ name, mobile }) => [name, mobile]));
+
+/** Returns the index tokens of a whole case by search field. Only a search of all fields reads `other`. */
+export const buildSearchDocument = (courtCase) => {
+  const caseTypeTokens = tokenizeCaseType(courtCase.caseType);
   return {
-    words: [...words.map(stripLeadingZeros), ...getInitials(text)],
-    phoneticWords: spellings.map(stripFinalVowel),
-    phoneticPhrase: spellings.join(''),
+    caseNumber: [...caseTypeTokens, ...tokenizeCaseNumber(courtCase.caseNumber), ...tokenizeYear(courtCase.year), ...tokenizeTexts(courtCase.cnr)],
+    caseType: caseTypeTokens,
+    petitioner: tokenizeTexts(courtCase.petitioner, courtCase.additionalPetitioners),
+    respondent: tokenizeTexts(courtCase.respondent, courtCase.additionalRespondents),
+    court: tokenizeTexts(courtCase.court, courtCase.establishment, courtCase.district),
+    fir: tokenizeFir(courtCase.fir),
+    advocate: tokenizeTexts(courtCase.advocates),
+    other: [...tokenizeOwnerFields(courtCase), TAGS.role + courtCase.role],
   };
 };
-
-// Every word has a space on each side, so that a substring test can require the start or the end of a word.
-const joinWords = (words) => ` ${[...new Set(words)].filter(Boolean).join(' ')} `;
-
-const mergeAnalyses = (analyses) => ({
-  words: joinWords(analyses.flatMap(({ words }) => words)),
-  phoneticWords: joinWords(analyses.flatMap(({ phoneticWords }) => phoneticWords)),
-  phoneticPhrases: joinWords(analyses.map(({ phoneticPhrase }) => phoneticPhrase)),
-});
-
-const analyzeTexts = (texts) => texts.filter(Boolean).map(analyzeText);
-
-/** Returns `{field, words, phoneticWords, phoneticPhrases}` for each of `SEARCH_FIELDS`. */
-export const buildSearchDocuments = (courtCase) => {
-  const fields = Object.entries(TEXT_GETTERS).map(([field, getTexts]) => ({ field, analyses: analyzeTexts(getTexts(courtCase)) }));
-  const allAnalyses = [...fields.flatMap(({ analyses }) => analyses), ...analyzeTexts(getOwnerTexts(courtCase))];
-  return [{ field: 'all', analyses: allAnalyses }, ...fields].map(({ field, analyses }) => ({ field, ...mergeAnalyses(analyses) }));
-};
-
-/** Returns the normalised type, number and year of a case: `os/448/2022`. */
-export const buildReference = (courtCase) => [getCompactCaseType(courtCase), stripLeadingZeros(courtCase.caseNumber ?? ''), courtCase.year].join('/');

@@ -11,8 +11,10 @@ const findExactRange = (word, { prefix, infix }) => {
   return index === -1 ? null : [index, index + infix.length];
 };
 
-const isSimilar = (word, { phoneticPattern }) =>
-  phoneticPattern !== null && ` ${stripFinalVowel(getPhoneticSpelling(word))} `.includes(phoneticPattern);
+const isSimilar = (word, { spelling, isSpellingInfix }) => {
+  const wordSpelling = stripFinalVowel(getPhoneticSpelling(word));
+  return isSpellingInfix ? wordSpelling.includes(spelling) : wordSpelling === spelling;
+};
 
 const findMatchRange = (sourceWord, term) => {
   const word = normalizeWord(sourceWord);

@@ -20,10 +20,19 @@ const SPELLING_RULES = [
   [/(.)\1+/g, '$1'], // Shetty, Shety
 ];
 
+// A practice repeats a few thousand words, and the rules would otherwise dominate the time of indexing.
+const spellingCache = new Map();
+
+const applySpellingRules = (word) => {
+  if (ROMAN_NUMERAL.test(word)) return '';
+  return SPELLING_RULES.reduce((spelling, [pattern, replacement]) => spelling.replace(pattern, replacement), word);
+};
+
 /** Returns one spelling for the transliterations of a normalised `word`, or `''` if it is not a name in Latin letters. */
 export const getPhoneticSpelling = (word) => {
-  if (!LATIN_WORD.test(word) || ROMAN_NUMERAL.test(word)) return '';
-  return SPELLING_RULES.reduce((spelling, [pattern, replacement]) => spelling.replace(pattern, replacement), word);
+  if (!LATIN_WORD.test(word)) return '';
+  if (!spellingCache.has(word)) spellingCache.set(word, applySpellingRules(word));
+  return spellingCache.get(word);
 };
 
 /** Removes the final "a" that some regions write and others omit (Nagaraja, Nagaraj). */

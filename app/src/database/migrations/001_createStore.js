@@ -38,15 +38,4 @@ export default [
   'CREATE INDEX clients_by_case ON clients (case_id)',
   'CREATE TABLE attachments (case_id TEXT NOT NULL, data TEXT NOT NULL)',
   'CREATE INDEX attachments_by_case ON attachments (case_id)',
-  `CREATE TABLE case_search (
-    field TEXT NOT NULL,
-    case_id TEXT NOT NULL,
-    role TEXT NOT NULL,
-    sort_key TEXT NOT NULL,
-    reference TEXT NOT NULL,
-    words TEXT NOT NULL,
-    phonetic_words TEXT NOT NULL,
-    phonetic_phrases TEXT NOT NULL,
-    PRIMARY KEY (field, case_id)
-  ) WITHOUT ROWID`,
 ];
