@@ -44,12 +44,12 @@
 }
 
 /* In an inactive screen with `display: none`, FlashList measures each row as 0 high and mounts all of them. */
-#app [hidden][style*='display: none'] {
+#app [style*='display: none']:has(> [aria-hidden='true']) {
   display: flex !important;
 }
 
-#app [hidden][style*='display: none'],
-#app [hidden][style*='display: none'] * {
+#app [style*='display: none']:has(> [aria-hidden='true']),
+#app [style*='display: none']:has(> [aria-hidden='true']) * {
   visibility: hidden !important;
 }
 
