@@ -106,7 +106,10 @@ export const createSyncEngine = async ({ database, api }) => {
       backoff.releaseAllMutations();
       return requestSync();
     },
-    setOnline: (isOnline) => updateStatus({ isOnline }),
+    setOnline: (isOnline) => {
+      if (!isOnline) clearTimeout(retryTimer);
+      updateStatus({ isOnline });
+    },
     stop: () => {
       isStopped = true;
       clearTimeout(retryTimer);
