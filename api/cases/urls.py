@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from cases.views import CasePreviewView, DateChangeAcknowledgementView
+
+urlpatterns = [
+    path("cases/preview", CasePreviewView.as_view()),
+    path("cases/<uuid:case_id>/acknowledge-date-change", DateChangeAcknowledgementView.as_view()),
+]

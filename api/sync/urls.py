@@ -1,3 +1,16 @@
-from django.urls import URLPattern
+from django.urls import path, register_converter
 
-urlpatterns: list[URLPattern] = []
+from sync.converters import DateConverter
+from sync.views.cases import CaseDetailView, CaseListView, CaseRefreshView
+from sync.views.records import AdjournmentView, ClientView, NoteView
+
+register_converter(DateConverter, "date")
+
+urlpatterns = [
+    path("cases", CaseListView.as_view()),
+    path("cases/<uuid:case_id>", CaseDetailView.as_view()),
+    path("cases/<uuid:case_id>/refresh", CaseRefreshView.as_view()),
+    path("cases/<uuid:case_id>/notes/<date:hearing_date>", NoteView.as_view()),
+    path("cases/<uuid:case_id>/adjournments/<date:hearing_date>", AdjournmentView.as_view()),
+    path("cases/<uuid:case_id>/clients/<uuid:client_id>", ClientView.as_view()),
+]

@@ -1,0 +1,33 @@
+"""Both signals are sent after the commit. A receiver's exception is logged and does not fail the write."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+
+from django.db import transaction
+from django.dispatch import Signal
+
+from cases.models import Case
+
+# Argument `user_ids`: the users who have something new to pull.
+cases_changed = Signal()
+
+# Argument `change`: a DateChange.
+court_date_changed = Signal()
+
+
+@dataclass(frozen=True, kw_only=True)
+class DateChange:
+    """The court changed a case's next date or disposed of the case."""
+
+    case_id: UUID
+    user_ids: frozenset[UUID]
+    previous_date: date | None
+    next_date: date | None
+    is_disposed: bool
+    changed_at: datetime
+
+
+def send_after_commit(signal: Signal, **arguments: Any) -> None:
+    transaction.on_commit(lambda: signal.send_robust(sender=Case, **arguments))

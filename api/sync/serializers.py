@@ -1,0 +1,76 @@
+from rest_framework import serializers
+
+from cases.fields import CamelCaseSerializer, ResponseSerializer, TimestampField
+from cases.lifecycle import OWNER_FIELDS
+from cases.models import Case, CaseAccess
+from cases.serializers import (
+    COURT_FIELDS,
+    AdjournmentSerializer,
+    ClientSerializer,
+    HearingNoteSerializer,
+    HearingSerializer,
+    JudgmentSerializer,
+)
+from files.serializers import AttachmentSerializer
+from messaging.serializers import MessageLogSerializer
+from sharing.serializers import ShareSerializer
+
+
+class CaseSerializer(ResponseSerializer):
+    """A case with all the records that the caller may read."""
+
+    owner_id = serializers.UUIDField()
+    owner_name = serializers.CharField(source="owner.display_name")
+    role = serializers.ChoiceField(CaseAccess.Role.choices)
+    date_changed = serializers.BooleanField()
+    date_changed_at = TimestampField(allow_null=True)
+    remarks = serializers.SerializerMethodField()
+    updated_at = TimestampField()
+    hearings = HearingSerializer(many=True)
+    judgments = JudgmentSerializer(many=True)
+    notes = HearingNoteSerializer(many=True)
+    adjournments = AdjournmentSerializer(many=True)
+    clients = ClientSerializer(many=True)
+    attachments = AttachmentSerializer(many=True)
+    shares = ShareSerializer(many=True)
+    messages = MessageLogSerializer(many=True)
+
+    class Meta:
+        model = Case
+        fields = [
+            "id",
+            "owner_id",
+            "owner_name",
+            "role",
+            *COURT_FIELDS,
+            "prev_next_hearing",
+            "date_changed",
+            "date_changed_at",
+            "effective_next_hearing",
+            "conflicting_next_hearing",
+            "last_business",
+            "sync_state",
+            "sync_error",
+            "last_synced_at",
+            *OWNER_FIELDS,
+            "updated_at",
+            "created_at",
+            "hearings",
+            "judgments",
+            "notes",
+            "adjournments",
+            "clients",
+            "attachments",
+            "shares",
+            "messages",
+        ]
+
+    def get_remarks(self, case: Case) -> str:
+        return case.remarks if case.owner_id == self.context["reader"].id else ""
+
+
+class ChangePageSerializer(CamelCaseSerializer):
+    cases = CaseSerializer(many=True)
+    removed_case_ids = serializers.ListField(child=serializers.UUIDField())
+    cursor = serializers.CharField()
+    has_more = serializers.BooleanField()
