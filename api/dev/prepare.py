@@ -54,6 +54,10 @@ def main() -> None:
     prepare_redis(should_reset)
     django.setup()
     call_command("migrate", verbosity=0)
+    # The seed imports models, which is possible only after django.setup().
+    from dev.seed import seed_practice
+
+    seed_practice()
 
     print("Test logins: meera.rao@example.com and arjun.nair@example.com")
     print("The sign-in code appears in the preview's control panel and in this terminal.")
