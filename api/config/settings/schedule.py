@@ -4,4 +4,10 @@ from celery.schedules import crontab
 
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
     "purge_expired_credentials": {"task": "accounts.tasks.purge_expired_credentials", "schedule": crontab(minute=20)},
+    "fetch_due_business": {"task": "cases.tasks.fetch_due_business", "schedule": crontab()},
+}
+
+# Tasks that wait on the court source have their own queue, so that they do not delay pushes and messages.
+CELERY_TASK_ROUTES = {
+    "cases.tasks.*": {"queue": "bulk"},
 }
