@@ -3,7 +3,7 @@ import { pickFields } from '../utils/objects';
 
 const KEY_FIELDS = { notes: 'hearingDate', adjournments: 'hearingDate', clients: 'id' };
 
-const EMPTY_CASE = {
+export const EMPTY_CASE = {
   ...EMPTY_COURT_RECORD,
   role: 'owner',
   cnr: null,

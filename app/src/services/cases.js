@@ -3,11 +3,11 @@ import { postCasePreview, postCaseRefresh } from '../api/cases';
 import { findOwnCaseByCnr, readLocalCase, resolveCaseId } from '../database/cases';
 import { deleteMutations, listCaseMutations } from '../database/outbox';
 import { replaceCase } from '../sync/replaceCase';
-import { EMPTY_COURT_RECORD, getEditableFieldNames, OWNER_FIELDS } from '../utils/caseFields';
+import { getEditableFieldNames, OWNER_FIELDS } from '../utils/caseFields';
 import { getToday } from '../utils/dates';
 import { pickFields } from '../utils/objects';
 import { buildAdjournmentMutation } from './adjournments';
-import { commitEdit, editCase, enqueueMutation, getEditTime, readOwnCase } from './edits';
+import { commitEdit, editCase, enqueueEdit, enqueueMutation, readOwnCase } from './edits';
 
 /** The user already has the CNR as the case `caseId`. */
 export class DuplicateCnrError extends Error {
@@ -26,10 +26,9 @@ const enqueueCreation = async (tx, payload) => {
 
 // The deletion is sent even when the create is still queued: the create may have reached the server and lost its response.
 const enqueueDeletion = async (account, tx, courtCase) => {
-  const updatedAt = await getEditTime(account, tx, courtCase);
-  const caseReference = pickFields(courtCase, ['cnr', 'caseType', 'caseNumber', 'year']);
-  await deleteMutations(tx, await listCaseMutations(tx, [courtCase.id]));
-  await enqueueMutation(tx, { caseId: courtCase.id, type: 'deleteCase', payload: { ...caseReference, updatedAt } });
+  const unsentMutations = await listCaseMutations(tx, [courtCase.id]);
+  await enqueueEdit(account, tx, courtCase, { type: 'deleteCase', payload: pickFields(courtCase, ['cnr', 'caseType', 'caseNumber', 'year']) });
+  await deleteMutations(tx, unsentMutations);
 };
 
 /** Returns the court's record for `cnr` without saving it. */
@@ -47,9 +46,9 @@ export const addManualCase = (account, { nextDate, ...fields }) =>
   commitEdit(account, async (tx) => {
     const caseId = await enqueueCreation(tx, pickFields(fields, getEditableFieldNames({ cnr: null })));
     if (nextDate) {
-      const mutation = buildAdjournmentMutation(EMPTY_COURT_RECORD, { hearingDate: getToday(), nextDate, purpose: '', kind: 'moved' });
-      const updatedAt = new Date(account.sync.getServerTime()).toISOString();
-      await enqueueMutation(tx, { ...mutation, caseId, payload: { ...mutation.payload, updatedAt } });
+      const courtCase = await readOwnCase(tx, caseId);
+      const mutation = buildAdjournmentMutation(courtCase, { hearingDate: getToday(), nextDate, purpose: '', kind: 'moved' });
+      await enqueueEdit(account, tx, courtCase, mutation);
     }
     return caseId;
   });

@@ -21,25 +21,26 @@ export const readOwnCase = async (tx, caseId) => {
 };
 
 /** Returns the time for an edit of `courtCase`: later than every version that the user has seen, even when the clock was set back. */
-export const getEditTime = async ({ sync }, tx, courtCase) => {
+const getEditTime = async ({ sync }, tx, courtCase) => {
   const mutations = await listCaseMutations(tx, [courtCase.id]);
   const versions = [courtCase, ...courtCase.notes, ...courtCase.adjournments, ...courtCase.clients, ...mutations.map(({ payload }) => payload)];
   const earliestTimes = versions.filter(({ updatedAt }) => updatedAt).map(({ updatedAt }) => Date.parse(updatedAt) + 1);
   return new Date(Math.max(sync.getServerTime(), ...earliestTimes)).toISOString();
 };
 
-/**
- * Queues `buildMutation(courtCase)` for each of the user's own `caseIds`, all or none. It returns `{type, recordKey?, payload}`,
- * or null when nothing changes. `payload.updatedAt` defaults to the edit time.
- */
+/** Queues `mutation`, `{type, recordKey?, payload}`, for `courtCase`. `payload.updatedAt` defaults to the edit time. */
+export const enqueueEdit = async (account, tx, courtCase, mutation) => {
+  const updatedAt = await getEditTime(account, tx, courtCase);
+  await enqueueMutation(tx, { ...mutation, caseId: courtCase.id, payload: { updatedAt, ...mutation.payload } });
+};
+
+/** Queues `buildMutation(courtCase)` for each of the user's own `caseIds`, all or none. It returns null when nothing changes. */
 export const editCases = (account, caseIds, buildMutation) =>
   commitEdit(account, async (tx) => {
     for (const caseId of caseIds) {
       const courtCase = await readOwnCase(tx, caseId);
       const mutation = buildMutation(courtCase);
-      if (!mutation) continue;
-      const updatedAt = await getEditTime(account, tx, courtCase);
-      await enqueueMutation(tx, { ...mutation, caseId: courtCase.id, payload: { updatedAt, ...mutation.payload } });
+      if (mutation) await enqueueEdit(account, tx, courtCase, mutation);
     }
   });
 

@@ -23,6 +23,7 @@ const accountAtom = atom(null);
 const userAtom = atom(null);
 // The functions that remove the listeners of the signed-in account.
 const unsubscribersAtom = atom([]);
+const isRestoringAtom = atom(false);
 
 const setStatus = (store, status, details) => store.set(sessionAtom, { ...INITIAL_SESSION, status, ...details });
 
@@ -57,8 +58,9 @@ const activateSession = async (store, device, session) => {
 };
 
 const restoreSession = async (store, device) => {
-  // An error boundary or a new Android activity mounts the app again while the account is still open.
-  if (store.get(sessionAtom).status === 'signedIn') return;
+  // An error boundary or a new Android activity mounts the app again while the account is opening or open.
+  if (store.get(isRestoringAtom) || store.get(sessionAtom).status === 'signedIn') return;
+  store.set(isRestoringAtom, true);
   try {
     const session = await loadSession(device);
     if (session) await activateSession(store, device, session);
@@ -66,6 +68,7 @@ const restoreSession = async (store, device) => {
   } catch (error) {
     setStatus(store, 'failed', { error });
   }
+  store.set(isRestoringAtom, false);
   revokeSignedOutTokens(device).catch(console.warn);
 };
 

@@ -14,13 +14,16 @@ const buildHeaderMutations = (courtCase) => {
   return hasOwnerContent ? [create, update] : [create];
 };
 
+// `conflictText` cannot be written, so it is sent as an older edit, which the server keeps as the losing text.
+const buildNoteMutations = ({ hearingDate, text, conflictText, updatedAt }) => {
+  const losingVersions = conflictText ? [{ text: conflictText, updatedAt: new Date(Date.parse(updatedAt) - 1).toISOString() }] : [];
+  const versions = [...losingVersions, { text, updatedAt }];
+  return versions.map((version) => ({ type: 'saveNote', recordKey: hearingDate, payload: { ...version, baseUpdatedAt: null } }));
+};
+
 // Each record keeps its edit time, so that it loses to a newer version from another phone.
 const buildRecordMutations = ({ notes, adjournments, clients }) => [
-  ...notes.map(({ hearingDate, text, updatedAt }) => ({
-    type: 'saveNote',
-    recordKey: hearingDate,
-    payload: { text, updatedAt, baseUpdatedAt: null },
-  })),
+  ...notes.flatMap(buildNoteMutations),
   ...adjournments.map(({ hearingDate, ...payload }) => ({ type: 'saveAdjournment', recordKey: hearingDate, payload })),
   ...clients.map(({ id, ...payload }) => ({ type: 'saveClient', recordKey: id, payload })),
 ];
