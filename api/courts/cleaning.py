@@ -20,10 +20,11 @@ POSITIVE_INTEGER = re.compile(r"0*([1-9][0-9]{0,8})")
 
 def clean_text(value: object) -> str:
     """Return `value` as one line, with entities decoded and whitespace collapsed."""
-    if isinstance(value, bool) or not isinstance(value, str | int):
-        return ""
-    text = HTML_ENTITY.sub(lambda match: html.unescape(match[0]), str(value))
-    return " ".join(INVALID_CHARACTERS.sub("", text).split())
+    if not isinstance(value, str):
+        return str(value) if type(value) is int else ""
+    if "&" in value:
+        value = HTML_ENTITY.sub(lambda match: html.unescape(match[0]), value)
+    return " ".join(INVALID_CHARACTERS.sub("", value).split())
 
 
 def clean_multiline_text(value: object) -> str:

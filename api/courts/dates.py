@@ -10,7 +10,7 @@ DATE_PATTERNS = [
     for pattern in (
         r"(?P<day>\d{1,2})[-/.](?P<month>\d{1,2})[-/.](?P<year>\d{4})",
         r"(?P<year>\d{4})-(?P<month>\d{1,2})-(?P<day>\d{1,2})",
-        rf"(?P<day>\d\d?) ?(?:st|nd|rd|th)?[ -](?P<month>{'|'.join(MONTH_PREFIXES)})[a-z]*,?[ -](?P<year>\d\d\d\d)",
+        rf"(?P<day>\d{{1,2}}) ?(?:st|nd|rd|th)?[ -](?P<month>{'|'.join(MONTH_PREFIXES)})[a-z]*,?[ -](?P<year>\d{{4}})",
     )
 ]
 NOT_GIVEN_PATTERN = re.compile(

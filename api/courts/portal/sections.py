@@ -4,12 +4,12 @@ The portal's HTML is invalid and its tags change, so nothing here depends on how
 """
 
 import re
-from collections.abc import Mapping
 from dataclasses import dataclass, field
 
 from lxml import etree
 
-from courts.cleaning import INVALID_CHARACTERS, clean_text
+from courts.cleaning import clean_text
+from courts.errors import ParseError
 
 # Marks a rendered line break. A newline in the HTML source is only whitespace.
 LINE_SEPARATOR = "\u2028"
@@ -19,7 +19,6 @@ CELL_TAGS = {"td", "th"}
 # Header cells can be children of `thead` without a `tr`.
 ROW_TAGS = {"table", "thead", "tbody", "tr"}
 LINE_TAGS = {"br", "center", "div", "li", "p", "ul"}
-IGNORED_TAGS = {"script", "style"}
 LABEL_WORD_PATTERN = re.compile(r"[a-z]+")
 
 
@@ -41,7 +40,7 @@ class Section:
 
 
 class _SectionBuilder:
-    """An lxml parser target."""
+    """Collects sections from the elements of a page, in document order."""
 
     def __init__(self) -> None:
         self._sections = [Section()]
@@ -49,11 +48,10 @@ class _SectionBuilder:
         self._row = Row()
         self._cell_start_index: int | None = None
         self._table_index = -1
-        self._is_text_ignored = False
 
-    def start(self, tag: str, attributes: Mapping[str, str]) -> None:
+    def start_element(self, element: etree._Element) -> None:
+        tag = element.tag
         self._mark_boundary(tag)
-        self._is_text_ignored = tag in IGNORED_TAGS
         if tag in CELL_TAGS:
             self._cell_start_index = len(self._text_parts)
         elif tag in HEADING_TAGS:
@@ -62,23 +60,23 @@ class _SectionBuilder:
         elif tag == "table":
             self._table_index += 1
         elif tag == "a" and self._cell_start_index is not None:
-            self._row.link_scripts.append(attributes.get("onclick", ""))
-
-    def end(self, tag: str) -> None:
-        self._mark_boundary(tag)
-        self._is_text_ignored = False
-        if tag in HEADING_TAGS and not self._sections[-1].heading:
-            self._sections[-1].heading = clean_text(self._flush_text())
-
-    def data(self, text: str) -> None:
-        if not self._is_text_ignored:
+            self._row.link_scripts.append(element.get("onclick", ""))
+        if text := element.text:
             self._text_parts.append(text)
 
-    def close(self) -> list[Section]:
+    def end_element(self, element: etree._Element) -> None:
+        tag = element.tag
+        self._mark_boundary(tag)
+        if tag in HEADING_TAGS and not self._sections[-1].heading:
+            self._sections[-1].heading = clean_text(self._flush_text())
+        if text := element.tail:
+            self._text_parts.append(text)
+
+    def build_sections(self) -> list[Section]:
         self._sections[-1].text = self._flush_text()
         return self._sections
 
-    def _mark_boundary(self, tag: str) -> None:
+    def _mark_boundary(self, tag: object) -> None:
         if tag in CELL_TAGS:
             self._close_cell()
         elif tag in ROW_TAGS:
@@ -108,9 +106,21 @@ class _SectionBuilder:
 
 def parse_sections(page_html: str) -> list[Section]:
     """Return the sections in page order. The first holds whatever precedes the first heading."""
-    parser = etree.HTMLParser(target=_SectionBuilder(), encoding="utf-8")
-    parser.feed(INVALID_CHARACTERS.sub("", page_html).encode())
-    return parser.close()
+    parser = etree.HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
+    root = etree.HTML(page_html.encode(errors="ignore"), parser)
+    if root is None:
+        return []
+    # lxml drops the rest of the page after a fatal error, such as its nesting limit.
+    if fatal_errors := parser.error_log.filter_from_fatals():
+        raise ParseError(f"HTML parser stopped with {fatal_errors[0].type_name}")
+    etree.strip_elements(root, "script", "style", with_tail=False)
+    builder = _SectionBuilder()
+    for event, element in etree.iterwalk(root, events=("start", "end")):
+        if event == "start":
+            builder.start_element(element)
+        else:
+            builder.end_element(element)
+    return builder.build_sections()
 
 
 def normalize_label(text: str) -> str:

@@ -46,7 +46,11 @@ def handle_call(request: HttpRequest, endpoint: Endpoint) -> HttpResponse:
         return _build_status_error("629", "UNEXPECTED_ERROR")
     if request.GET.get("request_token") != sign_text(plaintext, settings.ECOURTS_HMAC_KEY):
         return _build_status_error("626", "INVALID_TOKEN")
-    return _build_call_response(endpoint, dict(pair.split("=", 1) for pair in plaintext.split("|") if "=" in pair))
+    return _build_call_response(endpoint, parse_parameters(plaintext))
+
+
+def parse_parameters(plaintext: str) -> dict[str, str]:
+    return dict(pair.split("=", 1) for pair in plaintext.split("|") if "=" in pair)
 
 
 def _has_valid_token(request: HttpRequest) -> bool:

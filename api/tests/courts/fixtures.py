@@ -12,6 +12,7 @@ from django.test import Client
 from courts.open_api.client import build_client
 from courts.open_api.encryption import decrypt_text
 from dev.ecourts import store
+from dev.ecourts.gateway import parse_parameters
 
 GATEWAY_PATH = "/dev/ecourts/"
 
@@ -35,8 +36,7 @@ class FakeEcourts:
     def handle_request(self, request):
         if ciphertext := request.url.params.get("request_str"):
             plaintext = decrypt_text(ciphertext, django_settings.ECOURTS_ENCRYPTION_KEY)
-            parameters = dict(pair.split("=", 1) for pair in plaintext.split("|") if "=" in pair)
-            self.calls.append((request.url.path.removeprefix(GATEWAY_PATH), parameters))
+            self.calls.append((request.url.path.removeprefix(GATEWAY_PATH), parse_parameters(plaintext)))
         response = self._django_client.generic(
             request.method,
             request.url.raw_path.decode(),

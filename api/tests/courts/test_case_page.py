@@ -107,6 +107,13 @@ def test_page_truncated_in_status_table_is_rejected():
         parse_case_page(truncated_page, DISPOSED_CNR)
 
 
+def test_page_beyond_nesting_limit_is_rejected_instead_of_truncated():
+    nested_page = PENDING_CASE_PAGE.replace("<h3>Acts", "<div>" * 300 + "<h3>Acts")
+
+    with pytest.raises(ParseError):
+        parse_case_page(nested_page, PENDING_CNR)
+
+
 def test_business_page_is_not_a_case_page():
     with pytest.raises(ParseError):
         parse_case_page(BUSINESS_PAGE, PENDING_CNR)
