@@ -51,19 +51,23 @@ const listMatchIds = async (database, expression, limit) => {
   return rows.map((row) => row.case_id);
 };
 
+// Each level is queried only if the better ones leave the page unfilled, which is cheaper than ranking every match.
+const listBestMatchIds = async (database, levels, limit) => {
+  const caseIds = new Set();
+  for (const level of levels) {
+    if (caseIds.size >= limit) break;
+    for (const caseId of await listMatchIds(database, level, limit)) caseIds.add(caseId);
+  }
+  return [...caseIds].slice(0, limit);
+};
+
 /** Returns the first `limit` matches as list rows, the best first. Equal matches are ordered: by upcoming date, awaiting a date, disposed. */
-export const searchCases = (database, { query, field = 'all', role, limit = 50 }) =>
-  // One transaction, so that a pull between two of the queries cannot move a case into a second tier.
-  database.transaction(async (tx) => {
-    const { all, exact, tiers } = buildSearchExpressions({ query, field, role });
-    const totalCount = await countMatches(tx, all);
-    const exactCount = await countMatches(tx, exact);
-    const caseIds = [];
-    for (const tier of tiers) {
-      if (caseIds.length === Math.min(limit, totalCount)) break;
-      caseIds.push(...(await listMatchIds(tx, tier, limit - caseIds.length)));
-    }
-    return { rows: await listCasesByIds(tx, caseIds), totalCount, hasSimilarMatches: totalCount > exactCount };
-  });
+export const searchCases = async (database, { query, field = 'all', role, limit = 50 }) => {
+  const { all, exact, levels } = buildSearchExpressions({ query, field, role });
+  const totalCount = await countMatches(database, all);
+  const hasSimilarMatches = exact !== all && (await countMatches(database, exact)) < totalCount;
+  const caseIds = await listBestMatchIds(database, levels, Math.min(limit, totalCount));
+  return { rows: await listCasesByIds(database, caseIds), totalCount, hasSimilarMatches };
+};
 
 export const findMatchingCaseIds = (database, { query }) => listMatchIds(database, buildSearchExpressions({ query, field: 'all' }).all, NO_LIMIT);

@@ -7,11 +7,10 @@ const matchPrefix = (tag, value) => (value ? `"${tag}${value}"*` : null);
 
 const joinExpressions = (operator, expressions) => {
   const operands = expressions.filter(Boolean);
-  return operands.length > 0 ? `(${operands.join(` ${operator} `)})` : null;
+  return operands.length > 1 ? `(${operands.join(` ${operator} `)})` : (operands[0] ?? null);
 };
 const matchAll = (...expressions) => joinExpressions('AND', expressions);
 const matchAny = (...expressions) => joinExpressions('OR', expressions);
-const matchExcept = (expression, exclusions) => joinExpressions('NOT', [expression, matchAny(...exclusions)]);
 
 const matchWholeWord = ({ prefix }) => matchToken(TAGS.word, prefix);
 const matchWordStart = ({ prefix }) => matchPrefix(TAGS.word, prefix);
@@ -25,12 +24,12 @@ const matchCitation = ({ caseType, caseNumber, year }) =>
 const buildCitationLevels = ({ caseType, caseNumber, year }) =>
   caseNumber ? [{ caseType, caseNumber, year }, { caseNumber, year }, { caseNumber }].map(matchCitation) : [];
 
-/** Returns FTS5 expressions: `all` the matches, the `exact` ones (as typed), and `tiers`, which partition `all` from the best matches to the worst. */
+/** Returns FTS5 expressions: `all` the matches, the `exact` ones (as typed), and `levels`, subsets of `all` from the best matches to `all` itself. */
 export const buildSearchExpressions = ({ query, field, role }) => {
   const { terms, citation } = parseQuery(query);
   if (terms.length === 0) {
     const all = matchToken(TAGS.role, role) ?? `"${TAGS.role}"*`;
-    return { all, exact: all, tiers: [all] };
+    return { all, exact: all, levels: [all] };
   }
   const restrictScope = (expression) => matchAll(field === 'all' ? expression : `${field} : ${expression}`, matchToken(TAGS.role, role));
   // Word by word, "Crl.M.P. 12" would miss the type "CRLMP".
@@ -39,7 +38,6 @@ export const buildSearchExpressions = ({ query, field, role }) => {
   const all = matchAny(citedCases, matchAll(...terms.map(matchAnySpelling)));
   const citationLevels = buildCitationLevels(citation).map((level) => matchAll(level, exact));
   const wordLevels = [matchWholeWord, matchWordStart].map((matchTerm) => matchAll(...terms.map(matchTerm)));
-  const exactLevels = [...new Set([...citationLevels, ...wordLevels, exact])];
-  const tiers = [...exactLevels.map((level, index) => matchExcept(level, exactLevels.slice(0, index))), matchExcept(all, [exact])];
-  return { all: restrictScope(all), exact: restrictScope(exact), tiers: tiers.map(restrictScope) };
+  const levels = [...new Set([...citationLevels, ...wordLevels, exact, all])];
+  return { all: restrictScope(all), exact: restrictScope(exact), levels: levels.map(restrictScope) };
 };

@@ -13,6 +13,9 @@ const isConnector = (word, index, words) => {
   return VERSUS_WORDS.includes(word) && index > 0 && index < words.length - 1;
 };
 
+/** Returns whether the word is the zero padding of a number that is still being typed, as in "KAMY02-00". */
+const isPadding = (word, index, words) => index > 0 && index === words.length - 1 && /^0+$/.test(word);
+
 const buildTerm = (word) => {
   const spelling = stripFinalVowel(getPhoneticSpelling(word));
   return {
@@ -35,6 +38,6 @@ const parseCitation = (words) => {
  * A term matches a word that starts with `prefix`, contains `infix`, or has the phonetic `spelling` (anywhere in it, if `isSpellingInfix`).
  */
 export const parseQuery = (query) => {
-  const words = splitWords(query).filter((word, index, allWords) => !isConnector(word, index, allWords));
+  const words = splitWords(query).filter((word, index, allWords) => !isConnector(word, index, allWords) && !isPadding(word, index, allWords));
   return { terms: [...new Set(words)].slice(0, MAX_TERM_COUNT).map(buildTerm), citation: parseCitation(words) };
 };
