@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from django.core.cache import cache
+from django.utils import timezone
 from redis import RedisError
 
 from accounts.models import User
@@ -66,6 +67,15 @@ def store_fetch_result(case_id: UUID, result: FetchResult) -> None:
             enqueue_after_commit(fetch_case_business, result.record.cnr)
 
 
+def count_on_demand_fetch(user: User) -> None:
+    """Count one Open API call against the hourly limit of `user`. Raise 429 past the limit."""
+    key = f"on-demand-fetch-count:{user.id}:{timezone.now():%Y%m%d%H}"
+    is_first_fetch = cache.add(key, 1, FETCH_COUNT_TIMEOUT_SECONDS)
+    if not is_first_fetch and cache.incr(key) > MAX_FETCHES_PER_HOUR:
+        detail = f"You can check eCourts {MAX_FETCHES_PER_HOUR} times an hour. Try again later."
+        raise ApiError(429, "too_many_fetches", detail)
+
+
 def _fetch_record(user: User, cnr: str, page_html: str | None) -> FetchResult:
     try:
         if page_html is not None:
@@ -95,15 +105,6 @@ def _fetch_from_source(user: User, cnr: str) -> CourtRecord | None:
         return None
     count_on_demand_fetch(user)
     return source.fetch_record(cnr, priority=Priority.ON_DEMAND)
-
-
-def count_on_demand_fetch(user: User) -> None:
-    """Count one Open API call against the hourly limit of `user`. Raise 429 past the limit."""
-    key = f"on-demand-fetch-count:{user.id}"
-    is_first_fetch = cache.add(key, 1, FETCH_COUNT_TIMEOUT_SECONDS)
-    if not is_first_fetch and cache.incr(key) > MAX_FETCHES_PER_HOUR:
-        detail = f"You can check eCourts {MAX_FETCHES_PER_HOUR} times an hour. Try again later."
-        raise ApiError(429, "too_many_fetches", detail)
 
 
 def _reject_unknown_cnr(result: FetchResult) -> FetchResult:

@@ -82,7 +82,7 @@ def _replace_text(note: HearingNote, edit: NoteEdit) -> None:
 
 
 def _keep_conflict_text(note: HearingNote, losing_text: str) -> None:
-    if losing_text and losing_text not in note.conflict_texts:
+    if losing_text and losing_text not in (*note.conflict_texts, note.conflict_text):
         note.conflict_texts.append(losing_text)
 
 

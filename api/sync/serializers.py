@@ -1,3 +1,6 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from cases.fields import CamelCaseSerializer, ResponseSerializer, TimestampField
@@ -16,6 +19,13 @@ from messaging.serializers import MessageLogSerializer
 from sharing.serializers import ShareSerializer
 
 
+@extend_schema_field(HearingSerializer(many=True))
+class SerializedHearingsField(serializers.JSONField):
+    def get_attribute(self, case: Case) -> list[dict[str, Any]]:
+        # A case is in a reference cycle with its prefetched records, which would keep its hearings in memory.
+        return vars(case).pop("serialized_hearings")
+
+
 class CaseSerializer(ResponseSerializer):
     """A case with all the records that the caller may read."""
 
@@ -26,14 +36,14 @@ class CaseSerializer(ResponseSerializer):
     date_changed_at = TimestampField(allow_null=True)
     remarks = serializers.SerializerMethodField()
     updated_at = TimestampField()
-    hearings = HearingSerializer(many=True)
-    judgments = JudgmentSerializer(many=True)
-    notes = HearingNoteSerializer(many=True)
-    adjournments = AdjournmentSerializer(many=True)
-    clients = ClientSerializer(many=True)
-    attachments = AttachmentSerializer(many=True)
-    shares = ShareSerializer(many=True)
-    messages = MessageLogSerializer(many=True)
+    hearings = SerializedHearingsField()
+    judgments = JudgmentSerializer(many=True, source="readable_judgments")
+    notes = HearingNoteSerializer(many=True, source="readable_notes")
+    adjournments = AdjournmentSerializer(many=True, source="readable_adjournments")
+    clients = ClientSerializer(many=True, source="readable_clients")
+    attachments = AttachmentSerializer(many=True, source="readable_attachments")
+    shares = ShareSerializer(many=True, source="readable_shares")
+    messages = MessageLogSerializer(many=True, source="readable_messages")
 
     class Meta:
         model = Case

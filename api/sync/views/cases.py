@@ -1,6 +1,8 @@
 from uuid import UUID
 
+from django.http import HttpResponse
 from drf_spectacular.utils import OpenApiParameter, extend_schema
+from rest_framework.renderers import JSONRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -27,11 +29,13 @@ class CaseListView(APIView):
         parameters=[OpenApiParameter("since", str, description="The previous page's cursor. Omit it at first.")],
         responses=ChangePageSerializer,
     )
-    def get(self, request: Request) -> Response:
+    def get(self, request: Request) -> HttpResponse:
         """Return the cases that changed after the cursor. 410 means that the cursor predates a restore."""
         user = get_request_user(request)
         page = pull_changes(user, request.query_params.get("since", ""))
-        return Response(ChangePageSerializer(page, context={"reader": user}).data)
+        # Serializer.data and Response form reference cycles, in which the pages of a first sync would accumulate.
+        body = ChangePageSerializer(context={"reader": user}).to_representation(page)
+        return HttpResponse(JSONRenderer().render(body), content_type=JSONRenderer.media_type)
 
     @extend_schema(request=CaseCreateSerializer, responses={200: CaseSerializer, 201: CaseSerializer})
     def post(self, request: Request) -> Response:

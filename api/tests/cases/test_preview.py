@@ -1,5 +1,5 @@
 import json
-from datetime import date
+from datetime import UTC, date, datetime
 
 import pytest
 
@@ -84,7 +84,8 @@ def test_page_past_size_limit_is_refused(api_client):
     assert (response.status_code, response.json()["code"]) == (413, "page_too_large")
 
 
-def test_fetch_past_hourly_limit_is_refused_before_upstream_call(api_client, user, fake_ecourts):
+def test_fetch_past_hourly_limit_is_refused_before_upstream_call(api_client, user, fake_ecourts, time_machine):
+    time_machine.move_to(datetime(2025, 3, 3, 6, tzinfo=UTC))
     for _ in range(MAX_FETCHES_PER_HOUR):
         count_on_demand_fetch(user)
 

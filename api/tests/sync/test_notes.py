@@ -98,6 +98,14 @@ def test_later_edit_keeps_conflict_text(conflicting_note):
     assert conflicting_note.get_texts() == [("Tablet again", "Phone")]
 
 
+def test_conflict_text_sent_again_after_restore_is_not_repeated(conflicting_note):
+    conflicting_note.put_text("Office", 4, base_minute=1)
+
+    conflicting_note.put_text("Phone\n\nTablet", 0)
+
+    assert conflicting_note.get_texts() == [("Office", "Phone\n\nTablet")]
+
+
 def test_dismissal_clears_conflict_text(conflicting_note):
     conflicting_note.put_text("Tablet", 3, base_minute=3, dismissedConflictText="Phone")
 

@@ -23,6 +23,23 @@ def test_pull_returns_only_own_changed_cases(api_client, user, case):
     assert [case["id"] for case in page["cases"]] == [str(case.id)]
 
 
+def test_hearings_are_pulled_oldest_first(api_client, case):
+    hearing = HearingFactory(case=case, date="2025-01-06", business='ಸಾಕ್ಷಿ "PW1"', is_business_fetched=True)
+    HearingFactory(case=case, date="2024-12-02")
+
+    [pulled_case] = pull_page(api_client)["cases"]
+
+    assert pulled_case["hearings"][1] == {
+        "id": str(hearing.id),
+        "date": "2025-01-06",
+        "judge": "II Addl. Senior Civil Judge",
+        "business": 'ಸಾಕ್ಷಿ "PW1"',
+        "isBusinessFetched": True,
+        "purpose": "Evidence",
+        "nextDate": None,
+    }
+
+
 def test_deleted_case_is_pulled_as_removal_by_every_reader(api_client, create_api_client, case):
     advocate_client = create_api_client(add_fellow_advocate(case))
     cursors = {client: pull_page(client)["cursor"] for client in (api_client, advocate_client)}
@@ -57,7 +74,7 @@ def test_page_query_count_is_constant(api_client, user, case_count, django_asser
         for record_factory in (HearingFactory, HearingNoteFactory, MessageLogFactory, ClientLinkFactory):
             record_factory(case=case)
 
-    with django_assert_num_queries(12):
+    with django_assert_num_queries(11):
         pull_page(api_client)
 
 
