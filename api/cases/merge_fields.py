@@ -5,27 +5,11 @@ from collections.abc import Iterable
 from datetime import date
 
 from cases.business import update_last_business
-from cases.models import Case, Hearing, Judgment
+from cases.models import HEADER_FIELDS, Case, Hearing, Judgment
 from courts.cleaning import MASKED_PARTY
 from courts.records import CourtHearing, CourtOrder, CourtRecord
 
-DESCRIPTIVE_FIELDS = (
-    "case_type",
-    "case_number",
-    "year",
-    "court",
-    "establishment",
-    "state",
-    "district",
-    "petitioner",
-    "respondent",
-    "additional_petitioners",
-    "additional_respondents",
-    "advocates",
-    "acts",
-    "fir",
-    "filing_date",
-)
+DESCRIPTIVE_FIELDS = (*HEADER_FIELDS, "additional_petitioners", "additional_respondents", "acts")
 PROGRESS_FIELDS = ("status", "stage", "disposal", "decision_date", "last_hearing_date", "next_hearing")
 HEARING_FIELDS = ("judge", "purpose", "next_date", "business")
 

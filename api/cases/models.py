@@ -13,6 +13,22 @@ from cases.timestamps import MIN_TIMESTAMP
 MAX_LINE_LENGTH = 500
 MAX_TEXT_LENGTH = 5000
 
+HEADER_FIELDS = (
+    "case_type",
+    "case_number",
+    "year",
+    "court",
+    "establishment",
+    "state",
+    "district",
+    "petitioner",
+    "respondent",
+    "advocates",
+    "fir",
+    "filing_date",
+)
+OWNER_FIELDS = ("label", "office_file_number", "represented_party", "remarks")
+
 
 class Case(models.Model):
     class Status(models.TextChoices):

@@ -10,26 +10,10 @@ from cases.fields import (
     PageHtmlField,
     TimestampField,
 )
-from cases.lifecycle import OWNER_FIELDS
-from cases.models import MAX_TEXT_LENGTH, Adjournment, Case, Client
+from cases.models import HEADER_FIELDS, MAX_TEXT_LENGTH, OWNER_FIELDS, Adjournment, Case, Client
 from cases.timestamps import get_server_time
 
-MANUAL_HEADER_FIELDS = (
-    "case_type",
-    "case_number",
-    "year",
-    "court",
-    "establishment",
-    "state",
-    "district",
-    "petitioner",
-    "respondent",
-    "advocates",
-    "fir",
-    "filing_date",
-    "status",
-    "stage",
-)
+MANUAL_HEADER_FIELDS = (*HEADER_FIELDS, "status", "stage")
 IDENTIFYING_FIELDS = ("cnr", "case_number", "petitioner", "respondent", "label")
 
 

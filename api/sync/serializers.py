@@ -4,8 +4,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from cases.fields import CamelCaseSerializer, ResponseSerializer, TimestampField
-from cases.lifecycle import OWNER_FIELDS
-from cases.models import Case, CaseAccess
+from cases.models import OWNER_FIELDS, Case, CaseAccess
 from cases.serializers import (
     COURT_FIELDS,
     AdjournmentSerializer,
