@@ -114,6 +114,8 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_THROTTLE_RATES": {"sign_in": "600/hour", "admin_sign_in": "20/hour"},
     "EXCEPTION_HANDLER": "config.error_handlers.handle_api_exception",
     "URL_FORMAT_OVERRIDE": None,
+    # A validation message can quote a lone surrogate from the request, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
 }
 
 SPECTACULAR_SETTINGS = {

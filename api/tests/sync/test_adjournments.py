@@ -72,3 +72,11 @@ def test_impossible_dates_are_rejected(api_client, case, hearing_date, next_date
 
 def test_nonexistent_date_in_path_is_not_found(api_client, case):
     assert put_adjournment(api_client, case, "2025-02-30").status_code == 404
+
+
+def test_kind_with_lone_surrogate_is_rejected(api_client, case):
+    url = f"/cases/{case.id}/adjournments/2025-01-06"
+
+    response = api_client.put(url, r'{"kind": "\ud800"}', content_type="application/json")
+
+    assert response.status_code == 400
