@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import IconButton from './IconButton';
+
+const BackButton = () => {
+  const navigation = useNavigation();
+  return <IconButton icon={ArrowLeft} label="Back" onPress={navigation.goBack} />;
+};
+
+export default BackButton;

@@ -1,0 +1,11 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { getErrorMessage } from '../services/errorMessages';
+import Banner from './Banner';
+
+/** Shows why an action failed, beside its form. It renders nothing without an `error`. */
+const ErrorBanner = ({ error, onRetry }) => {
+  if (!error) return null;
+  return <Banner icon={TriangleAlert} tone="accent" message={getErrorMessage(error)} actionLabel="Retry" onPress={onRetry && (() => onRetry())} />;
+};
+
+export default ErrorBanner;

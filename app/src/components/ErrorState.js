@@ -1,0 +1,12 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { getErrorMessage } from '../services/errorMessages';
+import Button from './Button';
+import EmptyState from './EmptyState';
+
+const ErrorState = ({ title, error, onRetry }) => (
+  <EmptyState icon={TriangleAlert} tone="accent" title={title} message={getErrorMessage(error)}>
+    <Button label="Retry" variant="soft" onPress={onRetry} />
+  </EmptyState>
+);
+
+export default ErrorState;

@@ -1,0 +1,30 @@
+import styled from 'styled-components/native';
+import { formatCaseTitle, formatPartyName, hasNamedParty } from '../utils/caseText';
+import AppText from './AppText';
+import HighlightedText from './HighlightedText';
+import Stack from './Stack';
+
+/** The title of a case on one line. The longer name is shortened first, so that it never pushes the other one out. */
+const PartiesLine = ({ courtCase, query }) => {
+  if (!hasNamedParty(courtCase) || !courtCase.petitioner || !courtCase.respondent) {
+    return <HighlightedText variant="bodyBold" numberOfLines={1} text={formatCaseTitle(courtCase)} query={query} />;
+  }
+
+  const petitioner = formatPartyName(courtCase.petitioner);
+  const respondent = formatPartyName(courtCase.respondent);
+  const isPetitionerLonger = petitioner.length > respondent.length;
+  return (
+    <Stack horizontal>
+      <PartyName variant="bodyBold" numberOfLines={1} text={petitioner} query={query} $isLonger={isPetitionerLonger} />
+      <AppText variant="bodyBold">{'\u00A0vs\u00A0'}</AppText>
+      <PartyName variant="bodyBold" numberOfLines={1} text={respondent} query={query} $isLonger={!isPetitionerLonger} />
+    </Stack>
+  );
+};
+
+const PartyName = styled(HighlightedText)`
+  flex-shrink: ${({ $isLonger }) => ($isLonger ? 1 : 0)};
+  max-width: ${({ $isLonger }) => ($isLonger ? '100%' : '46%')};
+`;
+
+export default PartiesLine;

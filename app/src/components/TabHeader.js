@@ -1,0 +1,36 @@
+import styled from 'styled-components/native';
+import AppText from './AppText';
+import Stack from './Stack';
+
+/** The header of a bottom tab: the title with `actions` beside it, and the children below. */
+const TabHeader = ({ title, actions, children }) => (
+  <Frame>
+    <TitleLine>
+      <Stack fill>
+        <AppText variant="title" color="onHeader" role="heading" numberOfLines={1}>
+          {title}
+        </AppText>
+      </Stack>
+      {actions}
+    </TitleLine>
+    {children && <Controls>{children}</Controls>}
+  </Frame>
+);
+
+const Frame = styled.View`
+  padding: 4px 0 12px;
+  gap: 8px;
+`;
+
+const TitleLine = styled.View`
+  flex-direction: row;
+  align-items: center;
+  min-height: 44px;
+  padding: 0 4px 0 16px;
+`;
+
+const Controls = styled.View`
+  padding: 0 16px;
+`;
+
+export default TabHeader;
