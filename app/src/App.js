@@ -1,9 +1,17 @@
-import styled from 'styled-components/native';
+import { StatusBar } from 'react-native';
+import AppProviders from './AppProviders';
+import ErrorBoundary from './components/ErrorBoundary';
+import ToastHost from './components/ToastHost';
+import SessionGate from './navigation/SessionGate';
 
-const App = () => <AppName>Peshi</AppName>;
-
-const AppName = styled.Text`
-  font-size: 26px;
-`;
+const App = ({ device }) => (
+  <AppProviders device={device}>
+    <StatusBar barStyle="light-content" />
+    <ErrorBoundary>
+      <SessionGate />
+    </ErrorBoundary>
+    <ToastHost />
+  </AppProviders>
+);
 
 export default App;

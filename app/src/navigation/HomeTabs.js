@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
+import Settings from 'lucide-react-native/icons/settings';
+import CaseListScreen from '../scenes/Cases/CaseListScreen';
+import SettingsScreen from '../scenes/Settings/SettingsScreen';
+import HomeTabBar from './HomeTabBar';
+
+const BottomTabs = createBottomTabNavigator();
+
+const renderTabBar = (props) => <HomeTabBar {...props} />;
+
+const HomeTabs = () => (
+  <BottomTabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <BottomTabs.Screen name="Cases" component={CaseListScreen} options={{ title: 'Cases', icon: BriefcaseBusiness }} />
+    <BottomTabs.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings', icon: Settings }} />
+  </BottomTabs.Navigator>
+);
+
+export default HomeTabs;

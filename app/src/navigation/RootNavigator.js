@@ -1,0 +1,43 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useTheme } from 'styled-components/native';
+import OverlayHost from '../components/OverlayHost';
+import CaseDetailScreen from '../scenes/CaseDetail/CaseDetailScreen';
+import CaseFieldsScreen from '../scenes/CaseDetail/CaseFieldsScreen';
+import AddCaseScreen from '../scenes/Cases/AddCaseScreen';
+import HomeTabs from './HomeTabs';
+
+const RootStack = createStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+const buildNavigationTheme = ({ isDark, colors }) => ({
+  ...DefaultTheme,
+  dark: isDark,
+  colors: {
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+    border: colors.divider,
+    notification: colors.accent,
+  },
+});
+
+const RootNavigator = () => {
+  const theme = useTheme();
+  return (
+    <NavigationContainer theme={buildNavigationTheme(theme)}>
+      <OverlayHost>
+        <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <RootStack.Screen name="Home" component={HomeTabs} />
+          <RootStack.Screen name="AddCase" component={AddCaseScreen} />
+          <RootStack.Screen name="CaseDetail" component={CaseDetailScreen} />
+          <RootStack.Screen name="CaseFields" component={CaseFieldsScreen} />
+        </RootStack.Navigator>
+      </OverlayHost>
+    </NavigationContainer>
+  );
+};
+
+export default RootNavigator;

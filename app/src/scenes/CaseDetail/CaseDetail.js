@@ -1,0 +1,34 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import { useState } from 'react';
+import Screen from '../../components/Screen';
+import HearingsTab from '../Hearings/HearingsTab';
+import CaseHeader from './CaseHeader';
+import CaseTabBar from './CaseTabBar';
+import NextDateCard from './NextDateCard';
+import { useDateChangeAcknowledgement } from './useDateChangeAcknowledgement';
+
+const CaseTabs = createMaterialTopTabNavigator();
+
+const renderTabBar = (props) => <CaseTabBar {...props} />;
+
+const CaseDetail = ({ courtCase }) => {
+  const [tabName, setTabName] = useState('Hearings');
+  const [isHistoryScrolled, setIsHistoryScrolled] = useState(false);
+  const hadBadge = useDateChangeAcknowledgement(courtCase);
+
+  const isExpanded = tabName === 'Hearings' && !isHistoryScrolled;
+  return (
+    <Screen header={<CaseHeader courtCase={courtCase} isExpanded={isExpanded} />}>
+      {isExpanded && <NextDateCard courtCase={courtCase} hadBadge={hadBadge || courtCase.dateChanged} />}
+      <CaseTabs.Navigator
+        tabBar={renderTabBar}
+        backBehavior="none"
+        screenOptions={{ lazy: true }}
+        screenListeners={({ route }) => ({ focus: () => setTabName(route.name) })}>
+        <CaseTabs.Screen name="Hearings">{() => <HearingsTab courtCase={courtCase} onScrolledChange={setIsHistoryScrolled} />}</CaseTabs.Screen>
+      </CaseTabs.Navigator>
+    </Screen>
+  );
+};
+
+export default CaseDetail;

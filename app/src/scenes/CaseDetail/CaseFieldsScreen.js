@@ -1,0 +1,32 @@
+import { Fragment } from 'react';
+import Card from '../../components/Card';
+import DetailRow from '../../components/DetailRow';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import SectionHeading from '../../components/SectionHeading';
+import StackHeader from '../../components/StackHeader';
+import { buildCaseFieldSections } from './caseFieldSections';
+import CaseLoader from './CaseLoader';
+
+const CaseFieldsScreen = ({ route }) => (
+  <CaseLoader caseId={route.params.caseId}>
+    {(courtCase) => (
+      <Screen header={<StackHeader title="Case details" />}>
+        <ScrollBody layout="list">
+          {buildCaseFieldSections(courtCase).map(({ title, fields }) => (
+            <Fragment key={title}>
+              <SectionHeading title={title} />
+              <Card>
+                {fields.map(({ label, value }) => (
+                  <DetailRow key={label} label={label} value={value} />
+                ))}
+              </Card>
+            </Fragment>
+          ))}
+        </ScrollBody>
+      </Screen>
+    )}
+  </CaseLoader>
+);
+
+export default CaseFieldsScreen;

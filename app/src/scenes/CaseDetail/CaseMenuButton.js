@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Info from 'lucide-react-native/icons/info';
+import Trash from 'lucide-react-native/icons/trash';
+import IconButton from '../../components/IconButton';
+import MenuSheet from '../../components/MenuSheet';
+import { useOpenOverlay } from '../../state/overlays';
+import { formatCaseNumber } from '../../utils/caseText';
+import { useCaseDeletion } from './useCaseDeletion';
+
+const CaseMenuButton = ({ courtCase }) => {
+  const navigation = useNavigation();
+  const openOverlay = useOpenOverlay();
+  const deletion = useCaseDeletion(courtCase);
+  const isOwner = courtCase.role === 'owner';
+
+  const items = [
+    { label: 'Case details', icon: Info, onPress: () => navigation.navigate('CaseFields', { caseId: courtCase.id }) },
+    isOwner && { label: 'Delete case', icon: Trash, isDestructive: true, onPress: deletion.mutate },
+  ];
+
+  return (
+    <IconButton icon={EllipsisVertical} label="Case menu" onPress={() => openOverlay(MenuSheet, { title: formatCaseNumber(courtCase), items })} />
+  );
+};
+
+export default CaseMenuButton;

@@ -1,0 +1,64 @@
+import Eye from 'lucide-react-native/icons/eye';
+import styled from 'styled-components/native';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Card from '../../components/Card';
+import Stack from '../../components/Stack';
+import { useToday } from '../../state/useToday';
+import { describeDateSource, describeNextDate } from './nextDateSummary';
+import UnfetchedCaseActions from './UnfetchedCaseActions';
+
+const renderActions = (courtCase) => {
+  if (courtCase.role === 'advocate') return <Banner icon={Eye} tone="primary" title="Read-only." message={`Shared by ${courtCase.ownerName}`} />;
+  if (!courtCase.isFetched) return <UnfetchedCaseActions courtCase={courtCase} />;
+  return null;
+};
+
+const NextDateCard = ({ courtCase, hadBadge }) => {
+  const today = useToday();
+  const { overline, headline, note } = describeNextDate(courtCase, { today, hadBadge });
+  const { source, lastCheck, needsAttention } = describeDateSource(courtCase, today);
+  const sourceColor = needsAttention ? 'warning' : 'textMuted';
+
+  return (
+    <Surface>
+      <Stack>
+        <Stack horizontal gap={12}>
+          <Stack fill>
+            <AppText variant="overline" color="textMuted" numberOfLines={1}>
+              {overline}
+            </AppText>
+          </Stack>
+          <AppText variant="small" color={sourceColor}>
+            {source}
+          </AppText>
+        </Stack>
+        <HeadlineRow horizontal>
+          <AppText variant="heading">{headline}</AppText>
+          <AppText variant="small" color={sourceColor}>
+            {lastCheck}
+          </AppText>
+        </HeadlineRow>
+        {Boolean(note) && (
+          <AppText variant="small" color={hadBadge ? 'accent' : 'textMuted'}>
+            {note}
+          </AppText>
+        )}
+      </Stack>
+      {renderActions(courtCase)}
+    </Surface>
+  );
+};
+
+const Surface = styled(Card)`
+  gap: 8px;
+  margin: 12px 12px 0;
+`;
+
+const HeadlineRow = styled(Stack)`
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 8px;
+`;
+
+export default NextDateCard;

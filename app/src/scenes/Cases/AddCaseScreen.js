@@ -1,0 +1,54 @@
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import Button from '../../components/Button';
+import CnrField from '../../components/CnrField';
+import ErrorBanner from '../../components/ErrorBanner';
+import Screen from '../../components/Screen';
+import ScreenFooter from '../../components/ScreenFooter';
+import ScrollBody from '../../components/ScrollBody';
+import StackHeader from '../../components/StackHeader';
+import { addCaseByCnr } from '../../services/cases';
+import { useAccount } from '../../state/session';
+import { useToast } from '../../state/toast';
+import { useFormAction } from '../../state/useAction';
+import CnrLookupResult from './CnrLookupResult';
+import { useCnrLookup } from './useCnrLookup';
+
+const SAVABLE_STATUSES = ['loading', 'found', 'offline', 'failed'];
+
+const AddCaseScreen = ({ navigation }) => {
+  const account = useAccount();
+  const showToast = useToast();
+  const [cnr, setCnr] = useState('');
+  const lookup = useCnrLookup(cnr);
+
+  const saveCase = useFormAction(async () => {
+    const caseId = await addCaseByCnr(account, { cnr, preview: lookup.record });
+    showToast(lookup.record ? 'Case added to your diary.' : 'CNR saved.');
+    navigation.replace('CaseDetail', { caseId });
+  });
+
+  useEffect(() => {
+    if (lookup.status === 'found') Keyboard.dismiss();
+    if (lookup.status === 'duplicate') {
+      showToast('This case is already in your diary.');
+      navigation.replace('CaseDetail', { caseId: lookup.caseId });
+    }
+  }, [lookup.status, lookup.caseId, navigation, showToast]);
+
+  return (
+    <Screen header={<StackHeader title="Add case" />}>
+      <ScrollBody>
+        <CnrField value={cnr} error={lookup.status === 'notFound' ? 'No case found for this CNR' : undefined} onChange={setCnr} />
+        <ErrorBanner error={saveCase.error} />
+        <CnrLookupResult lookup={lookup} />
+      </ScrollBody>
+      <ScreenFooter>
+        <Button fill label="Cancel" variant="soft" onPress={navigation.goBack} />
+        <Button fill label="Save" disabled={!SAVABLE_STATUSES.includes(lookup.status)} isBusy={saveCase.isPending} onPress={saveCase.mutate} />
+      </ScreenFooter>
+    </Screen>
+  );
+};
+
+export default AddCaseScreen;

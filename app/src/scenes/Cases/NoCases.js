@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import Button from '../../components/Button';
+import DiaryPicture from '../../components/DiaryPicture';
+import EmptyState from '../../components/EmptyState';
+import SkeletonRows from '../../components/SkeletonRows';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { useUser } from '../../state/session';
+import { useSyncStatus } from '../../state/syncStatus';
+
+const NoCases = ({ role }) => {
+  const navigation = useNavigation();
+  const user = useUser();
+  const refreshControl = usePullToRefresh();
+  const { hasCompletedFirstPull, isOnline, error } = useSyncStatus();
+
+  if (!hasCompletedFirstPull && isOnline && !error) return <SkeletonRows />;
+  if (role === 'advocate') {
+    return (
+      <EmptyState
+        icon={Users}
+        title="Nothing shared with you"
+        message={`Ask a fellow advocate to share a case with ${user.email}, and it will appear here.`}
+        refreshControl={refreshControl}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      picture={<DiaryPicture />}
+      title="Start your diary"
+      message="Add a case by its CNR and its hearings, orders and next date come with it."
+      refreshControl={refreshControl}>
+      <Button label="Add case by CNR" icon={Plus} onPress={() => navigation.navigate('AddCase')} />
+    </EmptyState>
+  );
+};
+
+export default NoCases;

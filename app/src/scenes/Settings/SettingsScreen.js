@@ -1,0 +1,35 @@
+import styled from 'styled-components/native';
+import AppText from '../../components/AppText';
+import RowGroup from '../../components/RowGroup';
+import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
+import TabHeader from '../../components/TabHeader';
+import { useDevice } from '../../state/device';
+import ProfileRow from './ProfileRow';
+import SignOutRow from './SignOutRow';
+
+const SettingsScreen = () => {
+  const { config } = useDevice();
+  return (
+    <Screen header={<TabHeader title="Settings" />}>
+      <ScrollBody layout="list">
+        <ProfileRow />
+        <ExitGroup>
+          <RowGroup>
+            <SignOutRow />
+          </RowGroup>
+          <AppText variant="small" color="textMuted" align="center">
+            Peshi {config.appVersion}
+          </AppText>
+        </ExitGroup>
+      </ScrollBody>
+    </Screen>
+  );
+};
+
+const ExitGroup = styled.View`
+  gap: 12px;
+  margin-top: 8px;
+`;
+
+export default SettingsScreen;
