@@ -12,12 +12,16 @@ module.exports = defineConfig({
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
-    viewport: { width: 1100, height: 920 },
     timezoneId: 'Asia/Kolkata',
     actionTimeout: 20_000,
+    navigationTimeout: 60_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
   },
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.js', use: { viewport: { width: 1100, height: 920 } } },
+    { name: 'screenshots', testMatch: '*.screens.js', timeout: 300_000, use: { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 } },
+  ],
   webServer: {
     command: 'node dev/start.js --reset --no-reload --without metro,beat',
     env: environment,

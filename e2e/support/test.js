@@ -1,0 +1,26 @@
+const { test: baseTest, expect } = require('@playwright/test');
+const { getPhone } = require('./preview');
+const { signInToApi } = require('./server');
+
+const test = baseTest.extend({
+  /** The app inside the preview. An uncaught error in the page fails the test. */
+  phone: async ({ page }, provide) => {
+    const errorMessages = [];
+    page.on('pageerror', (error) => errorMessages.push(error.message));
+    await provide(getPhone(page));
+    expect(errorMessages).toEqual([]);
+  },
+
+  /** A new account, signed in to the API. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  advocate: async ({}, provide) => provide(await signInToApi()),
+
+  /** A page with its own storage: a second phone. */
+  secondPage: async ({ browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
+});
+
+module.exports = { expect, test };
