@@ -1,0 +1,10 @@
+const { testEnvironment, transformIgnorePatterns } = require('../../jest.config');
+
+// These tests need a dev server at API_URL; `npm run test:sync` in the project's root starts one.
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/test/integration'],
+  testEnvironment,
+  testTimeout: 300000,
+  transformIgnorePatterns,
+};
