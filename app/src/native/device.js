@@ -1,7 +1,39 @@
+import { Linking } from 'react-native';
+import { calendar } from './calendar';
+import { camera } from './camera';
 import { config } from './config';
 import { database } from './database';
+import DateTimePicker from './DateTimePicker';
+import { documentPicker } from './documentPicker';
+import { files } from './files';
+import { fileTransfers } from './fileTransfers';
+import { createLinks } from './links';
 import { network } from './network';
+import { passkeys } from './passkeys';
+import { pdfBuilder } from './pdfBuilder';
+import PdfView from './PdfView';
 import { secureStorage } from './secureStorage';
 import { settingsStorage } from './settingsStorage';
+import { shareSheet } from './shareSheet';
+import WebView from './WebView';
 
-export const device = { config, database, network, secureStorage, settingsStorage };
+/**
+ * The phone's capabilities. A call that the user cancels resolves to null, and one that lacks its permission rejects with
+ * `PermissionDeniedError`. Each `path` is relative to the app's files directory.
+ */
+export const device = {
+  calendar,
+  camera,
+  config,
+  database,
+  documentPicker,
+  files: { ...files, ...fileTransfers },
+  links: createLinks(Linking),
+  network,
+  passkeys,
+  pdfBuilder,
+  secureStorage,
+  settingsStorage,
+  shareSheet,
+  views: { DateTimePicker, PdfView, WebView },
+};
