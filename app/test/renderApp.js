@@ -1,0 +1,19 @@
+import { screen } from '@testing-library/react-native';
+import AppProviders from '../src/AppProviders';
+import ToastHost from '../src/components/ToastHost';
+import RootNavigator from '../src/navigation/RootNavigator';
+import { createFakeDevice } from './fakeDevice';
+import { renderSignedIn } from './renderSignedIn';
+
+/** Renders the signed-in app on the Cases tab. It takes and returns the same as `renderSignedIn`. */
+export const renderApp = async ({ device = createFakeDevice(), ...options } = {}) => {
+  const app = (
+    <AppProviders device={device}>
+      <RootNavigator />
+      <ToastHost />
+    </AppProviders>
+  );
+  const result = await renderSignedIn(app, { device, ...options });
+  await screen.findByRole('heading', { name: 'Cases' });
+  return result;
+};
