@@ -40,6 +40,10 @@ class User(AbstractBaseUser, PermissionsMixin):
     def display_name(self) -> str:
         return self.name or self.email
 
+    @property
+    def has_push_token(self) -> bool:
+        return self.device_sessions.exclude(push_token="").exists()
+
 
 class DeviceSession(models.Model):
     """One sign-in on one phone. `id` is the `jti` claim of its token."""

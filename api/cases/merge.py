@@ -4,13 +4,14 @@ import enum
 from datetime import date
 from uuid import UUID
 
+from django.db import transaction
 from django.utils import timezone
 
 from cases.business import schedule_missing_business
 from cases.effective_date import find_latest_adjournment
 from cases.merge_fields import is_record_outdated, merge_header, merge_hearings, merge_judgments
 from cases.models import Case
-from cases.signals import DateChange, court_date_changed, send_after_commit
+from cases.signals import DateChange, court_date_changed
 from cases.timestamps import get_server_time
 from cases.writes import get_reader_ids, write_case
 from courts.records import CourtRecord
@@ -22,6 +23,7 @@ class RecordOrigin(enum.Enum):
     IMPORT = enum.auto()
 
 
+@transaction.atomic
 def merge_court_record(case_id: UUID, record: CourtRecord, origin: RecordOrigin) -> DateChange | None:
     """Merge `record` into one case. Return the change to announce, which `court_date_changed` carries too."""
     with write_case(case_id) as case:
@@ -37,7 +39,10 @@ def merge_court_record(case_id: UUID, record: CourtRecord, origin: RecordOrigin)
             _mark_synced(case)
 
         has_changed = case.next_hearing != previous_date or (case.is_disposed and not was_disposed)
-        return _record_date_change(case, previous_date) if has_changed and not is_silent else None
+        change = _record_date_change(case, previous_date) if has_changed and not is_silent else None
+    if change:
+        court_date_changed.send(sender=Case, change=change)
+    return change
 
 
 def build_imported_case(owner_id: UUID, record: CourtRecord) -> Case:
@@ -89,5 +94,4 @@ def _record_date_change(case: Case, previous_date: date | None) -> DateChange:
     )
     case.prev_next_hearing = previous_date
     case.accesses.filter(is_removed=False).update(date_changed=True, date_changed_at=change.changed_at)
-    send_after_commit(court_date_changed, change=change)
     return change

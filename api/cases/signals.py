@@ -1,5 +1,3 @@
-"""Both signals are sent after the commit. A receiver's exception is logged and does not fail the write."""
-
 from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Any
@@ -10,10 +8,13 @@ from django.dispatch import Signal
 
 from cases.models import Case
 
-# Argument `user_ids`: the users who have something new to pull.
+# Sent after the commit. Argument `user_ids`: the users who have something new to pull.
 cases_changed = Signal()
 
-# Argument `change`: a DateChange.
+# Sent after the commit. Arguments `case` and `user`: a fellow advocate who is to be told by push.
+case_shared = Signal()
+
+# Sent before the commit, so that a receiver's writes are atomic with the change. Argument `change`: a DateChange.
 court_date_changed = Signal()
 
 
@@ -30,4 +31,5 @@ class DateChange:
 
 
 def send_after_commit(signal: Signal, **arguments: Any) -> None:
+    """A receiver's exception is logged and does not fail the write."""
     transaction.on_commit(lambda: signal.send_robust(sender=Case, **arguments))

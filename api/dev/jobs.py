@@ -3,4 +3,8 @@
 from collections.abc import Callable
 from datetime import datetime
 
-JOBS: dict[str, Callable[[datetime], object]] = {}
+from notifications.digests import send_due_digests
+
+JOBS: dict[str, Callable[[datetime], object]] = {
+    "send_digests": send_due_digests,
+}

@@ -22,5 +22,7 @@ EMAIL_BACKEND = "dev.email_backend.RecordingEmailBackend"
 DEFAULT_FROM_EMAIL = "Peshi <no-reply@example.com>"
 OPERATOR_EMAIL = "operator@example.com"
 
+PUSH_SENDER = "dev.push_sender.RecordingPushSender"
+
 PASSKEY_RP_ID = "localhost"
 PASSKEY_WEB_ORIGIN = f"http://localhost:{env.int('PREVIEW_PORT')}"

@@ -8,7 +8,7 @@ from rest_framework.test import APIClient
 from accounts.authentication import create_session_token
 from tests.accounts.factories import UserFactory
 
-pytest_plugins = ["tests.courts.fixtures"]
+pytest_plugins = ["tests.courts.fixtures", "tests.notifications.fixtures"]
 
 
 @pytest.fixture(autouse=True)
@@ -54,3 +54,5 @@ def closed_port():
 def redis_outage(settings, closed_port):
     settings.REDIS_URL = settings.CELERY_BROKER_URL = f"redis://127.0.0.1:{closed_port}/1"
     settings.CACHES = {"default": {**settings.CACHES["default"], "LOCATION": settings.REDIS_URL}}
+    channel_layer = {**settings.CHANNEL_LAYERS["default"], "CONFIG": {"hosts": [settings.REDIS_URL]}}
+    settings.CHANNEL_LAYERS = {"default": channel_layer}

@@ -88,6 +88,8 @@ CACHES = {
     }
 }
 
+CHANNEL_LAYERS = {"default": {"BACKEND": "channels_redis.core.RedisChannelLayer", "CONFIG": {"hosts": [REDIS_URL]}}}
+
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TIMEZONE = TIME_ZONE
@@ -127,5 +129,6 @@ SPECTACULAR_SETTINGS = {
     "POSTPROCESSING_HOOKS": ["config.schema.add_error_responses"],
 }
 
+PUSH_SENDER = "notifications.delivery.ChannelsPushSender"
 SMS_SENDER = env.str("SMS_SENDER", "")
 WHATSAPP_GATEWAY = env.str("WHATSAPP_GATEWAY", "")

@@ -5,6 +5,9 @@ from celery.schedules import crontab
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
     "purge_expired_credentials": {"task": "accounts.tasks.purge_expired_credentials", "schedule": crontab(minute=20)},
     "fetch_due_business": {"task": "cases.tasks.fetch_due_business", "schedule": crontab()},
+    "send_digests": {"task": "notifications.tasks.send_digests", "schedule": crontab()},
+    "send_overdue_date_changes": {"task": "notifications.tasks.send_overdue_date_changes", "schedule": crontab("*/10")},
+    "purge_old_notifications": {"task": "notifications.tasks.purge_old_notifications", "schedule": crontab(minute=40)},
 }
 
 # Tasks that wait on the court source have their own queue, so that they do not delay pushes and messages.
