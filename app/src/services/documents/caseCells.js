@@ -1,0 +1,25 @@
+import { formatCaseTitle, hasNamedParty } from '../../utils/caseText';
+import { formatInstant, formatShortDate } from '../../utils/dates';
+import { addCaptions } from './pageLayout';
+
+export const formatOptionalDate = (date) => date && formatShortDate(date);
+
+/** The parties as the advocate's office reads them, with the label, which a client's document must not have. */
+export const buildOfficeTitleCell = (courtCase) =>
+  addCaptions(
+    formatCaseTitle(courtCase),
+    hasNamedParty(courtCase) && courtCase.label,
+    courtCase.role === 'advocate' && `Shared by ${courtCase.ownerName}`
+  );
+
+/** Gives the oldest check as well as the newest, so that one fresh case cannot make a stale list look current. */
+export const formatLastCheck = (cases) => {
+  const instants = cases
+    .map(({ lastSyncedAt }) => lastSyncedAt)
+    .filter(Boolean)
+    .sort();
+  if (instants.length === 0) return 'Not checked with eCourts.';
+  const oldest = formatInstant(instants[0]);
+  const newest = formatInstant(instants.at(-1));
+  return oldest === newest ? `Last checked with eCourts on ${newest}.` : `Last checked with eCourts between ${oldest} and ${newest}.`;
+};

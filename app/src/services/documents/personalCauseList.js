@@ -1,0 +1,79 @@
+import { listCasesOnDay } from '../../database/agenda';
+import { readLocalCases } from '../../database/cases';
+import { formatCaseNumber, formatCaseTitle, formatCourt } from '../../utils/caseText';
+import { formatDate } from '../../utils/dates';
+import { getListedDates } from '../../utils/effectiveNextHearing';
+import { formatCount, joinParts } from '../../utils/text';
+import { buildOfficeTitleCell, formatLastCheck, formatOptionalDate } from './caseCells';
+import { html } from './html';
+import { addCaptions, buildPageSource, buildTable } from './pageLayout';
+
+const UNCONFIRMED_DATE_TEXT = 'Date to be confirmed';
+
+const COLUMNS = [
+  { title: 'No.', widthPercent: 4.5, buildCell: (entry) => entry.itemNumber },
+  { title: 'File no.', widthPercent: 7.5, buildCell: (entry) => entry.officeFileNumber },
+  { title: 'Previous date', widthPercent: 12.5, buildCell: (entry) => formatOptionalDate(entry.previousDate) },
+  { title: 'Court', widthPercent: 17, buildCell: formatCourt },
+  { title: 'Case no.', widthPercent: 12, buildCell: (entry) => html`<b>${formatCaseNumber(entry)}</b>` },
+  { title: 'Parties', widthPercent: 22, buildCell: buildOfficeTitleCell },
+  { title: 'Stage', widthPercent: 14, buildCell: (entry) => addCaptions(entry.listedFor, entry.isDateUnconfirmed && UNCONFIRMED_DATE_TEXT) },
+  { title: 'Next date', widthPercent: 10.5, buildCell: () => html`<div class="blank"></div>` },
+];
+
+const isNextDate = (courtCase, date) => date === courtCase.effectiveNextHearing || date === courtCase.conflictingNextHearing;
+
+const getPreviousDate = (courtCase, date) => {
+  const earlierDates = getListedDates(courtCase).filter((listedDate) => listedDate < date && !isNextDate(courtCase, listedDate));
+  return earlierDates.sort().at(-1) ?? null;
+};
+
+/** Once a case has been heard on `date`, its stage describes the hearing after that, so the purpose comes from the record that set `date`. */
+const getListedPurpose = (courtCase, date) => {
+  if (isNextDate(courtCase, date)) return courtCase.nextPurpose;
+  if (date === courtCase.nextHearing) return courtCase.stage;
+  return [...courtCase.hearings, ...courtCase.adjournments].find(({ nextDate }) => nextDate === date)?.purpose ?? '';
+};
+
+const buildEntry = (courtCase, date, itemNumber) => ({
+  ...courtCase,
+  itemNumber,
+  previousDate: getPreviousDate(courtCase, date),
+  listedFor: getListedPurpose(courtCase, date),
+  isDateUnconfirmed: courtCase.nextDateSource === 'conflict' && isNextDate(courtCase, date),
+});
+
+/** Returns `{ date, entries }`: the diary's cases of that day, each with `itemNumber`, `previousDate`, `listedFor` and `isDateUnconfirmed`. */
+export const getPersonalCauseList = (database, { date }) =>
+  database.transaction(async (tx) => {
+    const caseIds = (await listCasesOnDay(tx, { date })).map(({ id }) => id);
+    const casesById = new Map((await readLocalCases(tx, caseIds)).map((courtCase) => [courtCase.id, courtCase]));
+    return { date, entries: caseIds.map((caseId, index) => buildEntry(casesById.get(caseId), date, index + 1)) };
+  });
+
+export const buildPersonalCauseListPdf = ({ date, entries }, advocateName) => ({
+  kind: 'personal-cause-list',
+  name: `Cause list ${date}`,
+  html: buildPageSource({
+    title: 'Cause list',
+    subtitle: joinParts([formatDate(date, 'dddd, D MMMM YYYY'), formatCount(entries.length, 'case')]),
+    advocateName,
+    content: buildTable(COLUMNS, entries),
+    footnote: formatLastCheck(entries),
+  }),
+});
+
+const formatTextEntry = (entry, index, entries) => {
+  const isFirstOfCourt = index === 0 || formatCourt(entry) !== formatCourt(entries[index - 1]);
+  const lines = [
+    isFirstOfCourt && `*${formatCourt(entry) || 'Court not recorded'}*`,
+    `${entry.itemNumber}. ${joinParts([formatCaseNumber(entry), entry.officeFileNumber && `File ${entry.officeFileNumber}`])}`,
+    formatCaseTitle(entry),
+    joinParts([entry.listedFor, entry.isDateUnconfirmed && UNCONFIRMED_DATE_TEXT]),
+  ];
+  return joinParts(lines, '\n');
+};
+
+/** Returns the list as a message, grouped by court. WhatsApp shows text between asterisks in bold. */
+export const buildPersonalCauseListText = ({ date, entries }) =>
+  [`*Cause list for ${formatDate(date)}*\n${formatCount(entries.length, 'case')}`, ...entries.map(formatTextEntry)].join('\n\n');

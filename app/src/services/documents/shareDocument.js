@@ -1,0 +1,31 @@
+import { getAccountDirectory, getAccountFilePath } from '../../utils/filePaths';
+
+const SPREADSHEET_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+let lastPdfBuild = Promise.resolve();
+
+// The phone's engine builds one PDF at a time, and a long export can outlive its screen.
+const enqueuePdfBuild = ({ pdfBuilder }, options) => {
+  const buildPdf = () => pdfBuilder.build(options);
+  lastPdfBuild = lastPdfBuild.then(buildPdf, buildPdf);
+  return lastPdfBuild;
+};
+
+/** Keeps only the latest document of each `kind`. It cannot be removed once shared, since the receiving app reads it later. */
+const preparePath = async (account, kind, fileName) => {
+  const subdirectory = `documents/${kind}`;
+  await account.device.files.remove(`${getAccountDirectory(account)}/${subdirectory}`);
+  return getAccountFilePath(account, subdirectory, fileName);
+};
+
+export const sharePdf = async (account, { kind, name, html, orientation = 'portrait' }) => {
+  const path = await preparePath(account, kind, `${name}.pdf`);
+  await enqueuePdfBuild(account.device, { html, path, orientation });
+  await account.device.shareSheet.shareFile({ path, mime: 'application/pdf' });
+};
+
+export const shareSpreadsheet = async (account, { kind, name, base64 }) => {
+  const path = await preparePath(account, kind, `${name}.xlsx`);
+  await account.device.files.write(path, base64, 'base64');
+  await account.device.shareSheet.shareFile({ path, mime: SPREADSHEET_MIME });
+};
