@@ -5,6 +5,7 @@ import OverlayHost from '../components/OverlayHost';
 import CaseDetailScreen from '../scenes/CaseDetail/CaseDetailScreen';
 import CaseFieldsScreen from '../scenes/CaseDetail/CaseFieldsScreen';
 import AddCaseScreen from '../scenes/Cases/AddCaseScreen';
+import PersonalCauseListScreen from '../scenes/CauseLists/PersonalCauseListScreen';
 import HomeTabs from './HomeTabs';
 
 const RootStack = createStackNavigator();
@@ -34,6 +35,7 @@ const RootNavigator = () => {
           <RootStack.Screen name="AddCase" component={AddCaseScreen} />
           <RootStack.Screen name="CaseDetail" component={CaseDetailScreen} />
           <RootStack.Screen name="CaseFields" component={CaseFieldsScreen} />
+          <RootStack.Screen name="PersonalCauseList" component={PersonalCauseListScreen} />
         </RootStack.Navigator>
       </OverlayHost>
     </NavigationContainer>
