@@ -1,5 +1,6 @@
 import { getListedDates } from '../utils/effectiveNextHearing';
 import { readLocalCases } from './cases';
+import { deleteOrphanedNoteDrafts } from './noteDrafts';
 import { indexCases, removeFromIndex } from './search';
 
 const NESTED_COLLECTIONS = ['hearings', 'judgments', 'notes', 'adjournments', 'clients', 'attachments', 'shares', 'messages'];
@@ -50,4 +51,5 @@ export const rebuildDerivedRows = async (tx, caseIds) => {
   for (const table of RECORD_TABLES) await insertChildRows(tx, table, cases, (courtCase) => courtCase[table]);
   await removeFromIndex(tx, caseIds);
   await indexCases(tx, cases);
+  if (cases.length < caseIds.length) await deleteOrphanedNoteDrafts(tx);
 };

@@ -6,6 +6,7 @@ import CaseDetailScreen from '../scenes/CaseDetail/CaseDetailScreen';
 import CaseFieldsScreen from '../scenes/CaseDetail/CaseFieldsScreen';
 import AddCaseScreen from '../scenes/Cases/AddCaseScreen';
 import PersonalCauseListScreen from '../scenes/CauseLists/PersonalCauseListScreen';
+import HearingNoteScreen from '../scenes/Hearings/HearingNoteScreen';
 import HomeTabs from './HomeTabs';
 
 const RootStack = createStackNavigator();
@@ -36,6 +37,7 @@ const RootNavigator = () => {
           <RootStack.Screen name="CaseDetail" component={CaseDetailScreen} />
           <RootStack.Screen name="CaseFields" component={CaseFieldsScreen} />
           <RootStack.Screen name="PersonalCauseList" component={PersonalCauseListScreen} />
+          <RootStack.Screen name="HearingNote" component={HearingNoteScreen} />
         </RootStack.Navigator>
       </OverlayHost>
     </NavigationContainer>

@@ -1,7 +1,9 @@
 import { findRecord } from '../database/applyMutation';
+import { getActiveAdjournment, getAdjournmentTarget } from '../utils/adjournmentTarget';
 import { getToday } from '../utils/dates';
-import { getLatestAdjournment, getListedDates } from '../utils/effectiveNextHearing';
-import { editCase, editCases } from './edits';
+import { getLatestAdjournment } from '../utils/effectiveNextHearing';
+import { commitEdit, editCase, editCases, enqueueEdit, readOwnCase } from './edits';
+import { enqueueNoteText } from './notes';
 
 /** Returns the mutation that saves an adjournment. Saving records the court's current date, which the advocate's date then overrides. */
 export const buildAdjournmentMutation = (courtCase, { hearingDate, nextDate, purpose, kind }, isResolved = false) => ({
@@ -10,24 +12,26 @@ export const buildAdjournmentMutation = (courtCase, { hearingDate, nextDate, pur
   payload: { nextDate, purpose, kind, replacedCourtDate: courtCase.nextHearing, isResolved },
 });
 
-/** Saves the date that the judge gave on `hearingDate`. `kind` defaults to 'heard' when the case is listed on that day. */
-export const saveAdjournment = (account, { caseId, nextDate, hearingDate = getToday(), purpose = '', kind }) =>
-  editCase(account, caseId, (courtCase) => {
-    const defaultKind = getListedDates(courtCase).includes(hearingDate) ? 'heard' : 'moved';
-    return buildAdjournmentMutation(courtCase, { hearingDate, nextDate, purpose, kind: kind ?? defaultKind });
+/** Makes `nextDate` the case's effective date. `note`, as `saveNote` takes it, is saved in the same transaction. */
+export const saveAdjournment = (account, { caseId, note, ...fields }) =>
+  commitEdit(account, async (tx) => {
+    const courtCase = await readOwnCase(tx, caseId);
+    const adjournment = { ...getAdjournmentTarget(courtCase, getToday()), purpose: '', ...fields };
+    await enqueueEdit(account, tx, courtCase, buildAdjournmentMutation(courtCase, adjournment));
+    if (note) await enqueueNoteText(account, tx, note);
   });
 
 export const removeAdjournment = (account, { caseId, hearingDate }) =>
   editCase(account, caseId, () => ({ type: 'deleteAdjournment', recordKey: hearingDate, payload: {} }));
 
-/** Gives every case of `caseIds` the date `nextDate`. Without `purpose`, each keeps the purpose that the advocate had entered. */
-export const moveDay = (account, { caseIds, nextDate, purpose }) => {
+/** Gives every case of `caseIds` the date `nextDate`. Each keeps the purpose that the advocate had entered. */
+export const moveDay = (account, { caseIds, nextDate }) => {
   const hearingDate = getToday();
   return editCases(account, caseIds, (courtCase) => {
     // A case that was already heard today stays on today's list.
     const kind = findRecord(courtCase, 'adjournments', hearingDate)?.kind ?? 'moved';
-    const currentPurpose = courtCase.nextDateSource === 'advocate' ? getLatestAdjournment(courtCase).purpose : '';
-    return buildAdjournmentMutation(courtCase, { hearingDate, nextDate, purpose: purpose || currentPurpose, kind });
+    const purpose = getActiveAdjournment(courtCase)?.purpose ?? '';
+    return buildAdjournmentMutation(courtCase, { hearingDate, nextDate, purpose, kind });
   });
 };
 

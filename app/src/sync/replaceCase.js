@@ -1,5 +1,6 @@
 import { saveCaseAlias } from '../database/cases';
 import { rebuildDerivedRows } from '../database/derivedTables';
+import { moveNoteDrafts } from '../database/noteDrafts';
 import { deleteMutations, insertMutations, listCaseMutations } from '../database/outbox';
 import { deleteServerCases } from '../database/serverCases';
 import { RECORD_COLLECTIONS } from './sendMutation';
@@ -14,6 +15,7 @@ export const replaceCase = async (tx, caseId, replacementId) => {
   const movedMutations = recordMutations.map((mutation) => ({ ...mutation, caseId: replacementId }));
   await deleteMutations(tx, recordMutations);
   await insertMutations(tx, movedMutations);
+  await moveNoteDrafts(tx, caseId, replacementId);
   await deleteServerCases(tx, [caseId]);
   await saveCaseAlias(tx, caseId, replacementId);
   await rebuildDerivedRows(tx, [caseId, replacementId]);

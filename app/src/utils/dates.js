@@ -20,6 +20,17 @@ export const getCourtTimestamp = (date, time) => dayjs.utc(`${date}T${time}`).su
 
 export const addDays = (date, dayCount) => dayjs.utc(date).add(dayCount, 'day').format(DATE_FORMAT);
 
+/** A day that the resulting month lacks becomes that month's last day. */
+export const addMonths = (date, monthCount) => dayjs.utc(date).add(monthCount, 'month').format(DATE_FORMAT);
+
+/** Returns the number of days from `from` to `to`, which is negative when `to` is earlier. */
+export const countDaysBetween = (from, to) => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+
+/** Returns every date from `from` to `to`, inclusive. */
+export const listDates = ({ from, to }) => Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+export const isSameYear = (date, otherDate) => dayjs.utc(date).year() === dayjs.utc(otherDate).year();
+
 export const isSunday = (date) => dayjs.utc(date).day() === 0;
 
 /** Returns the Monday and the Sunday of the week that contains `date`. */
@@ -51,7 +62,7 @@ export const formatInstant = (instant, template = 'D MMM YYYY, h:mm a') => toCou
 
 /** "5:10 am" on `today`, then "yesterday", then "3 days ago". */
 export const formatRecency = (instant, today) => {
-  const dayCount = dayjs.utc(today).diff(dayjs.utc(getCourtDate(instant)), 'day');
+  const dayCount = countDaysBetween(getCourtDate(instant), today);
   if (dayCount <= 0) return formatInstant(instant, 'h:mm a');
   return dayCount === 1 ? 'yesterday' : `${dayCount} days ago`;
 };

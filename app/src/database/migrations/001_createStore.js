@@ -12,6 +12,13 @@ export default [
   )`,
   'CREATE INDEX outbox_by_case ON outbox (case_id)',
   'CREATE TABLE case_aliases (id TEXT PRIMARY KEY, case_id TEXT NOT NULL)',
+  `CREATE TABLE note_drafts (
+    case_id TEXT NOT NULL,
+    hearing_date TEXT NOT NULL,
+    text TEXT NOT NULL,
+    base_text TEXT NOT NULL,
+    PRIMARY KEY (case_id, hearing_date)
+  )`,
   'CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
 
   // The tables below are derived from server_cases and outbox.

@@ -1,30 +1,34 @@
 import styled from 'styled-components/native';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
+import ExpandableText from '../../components/ExpandableText';
 import Stack from '../../components/Stack';
 import { formatDate } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
+import AdjournmentCard from './AdjournmentCard';
+import HearingNotes from './HearingNotes';
 
-const HearingEntry = ({ entry }) => (
+const HearingEntry = ({ courtCase, entry }) => (
   <Entry>
     <Rail>
-      <Marker />
+      <Marker $isFilled={entry.isCourtRecord} />
       <RailLine />
     </Rail>
-    <Content fill gap={3}>
-      <DateLine horizontal gap={12}>
-        <AppText variant="bodyBold">{formatDate(entry.date)}</AppText>
-        {Boolean(entry.listedFor) && <Badge label={entry.listedFor} />}
-      </DateLine>
-      {entry.business ? (
-        <AppText selectable>{entry.business}</AppText>
-      ) : (
-        <AppText color="textMuted">{entry.isBusinessFetched ? 'No business recorded.' : 'Business not fetched yet.'}</AppText>
-      )}
-      {Boolean(entry.judge) && (
+    <Content fill gap={6}>
+      <Stack gap={3}>
+        <DateLine horizontal gap={12}>
+          <HearingDate variant="bodyBold">{formatDate(entry.date)}</HearingDate>
+          {Boolean(entry.listedFor) && <Badge label={entry.listedFor} />}
+        </DateLine>
+        {entry.businessTexts.map((text) => (
+          <ExpandableText key={text} text={text} />
+        ))}
         <AppText variant="small" color="textMuted">
-          {entry.judge}
+          {joinParts([entry.description, ...entry.judges], '\n')}
         </AppText>
-      )}
+      </Stack>
+      {entry.adjournment && <AdjournmentCard courtCase={courtCase} adjournment={entry.adjournment} />}
+      <HearingNotes courtCase={courtCase} hearingDate={entry.date} note={entry.note} draft={entry.draft} />
     </Content>
   </Entry>
 );
@@ -44,7 +48,9 @@ const Marker = styled.View`
   width: 12px;
   height: 12px;
   border-radius: 6px;
-  background-color: ${({ theme }) => theme.colors.primary};
+  border-width: 2px;
+  border-color: ${({ theme }) => theme.colors.primary};
+  background-color: ${({ theme, $isFilled }) => ($isFilled ? theme.colors.primary : theme.colors.background)};
 `;
 
 const RailLine = styled.View`
@@ -54,11 +60,15 @@ const RailLine = styled.View`
 `;
 
 const Content = styled(Stack)`
-  padding-bottom: 16px;
+  padding-bottom: 14px;
 `;
 
 const DateLine = styled(Stack)`
   justify-content: space-between;
+`;
+
+const HearingDate = styled(AppText)`
+  flex-shrink: 0;
 `;
 
 export default HearingEntry;

@@ -1,3 +1,56 @@
-/** Returns the entries of the Hearings tab, newest first. A court row's `purpose` describes the hearing after it. */
-export const buildTimeline = ({ hearings }) =>
-  hearings.map((hearing, index) => ({ ...hearing, listedFor: hearings[index - 1]?.purpose ?? '' })).reverse();
+import { getActiveAdjournment } from '../../utils/adjournmentTarget';
+import { getLatestAdjournment, getListedDates } from '../../utils/effectiveNextHearing';
+
+const findOnDate = (records, date) => records.find((record) => record.hearingDate === date);
+
+const listDistinctValues = (rows, fieldName) => [...new Set(rows.map((row) => row[fieldName]))].filter(Boolean);
+
+/** Returns what the case was listed for on `date`. A court row's `purpose` describes the hearing after it. */
+const getListedFor = (courtCase, date, courtRows) => {
+  if (courtRows.length > 0) return courtCase.hearings.findLast((hearing) => hearing.date < date)?.purpose ?? '';
+  if (date === courtCase.effectiveNextHearing) return courtCase.nextPurpose;
+  if (date === courtCase.nextHearing) return courtCase.stage;
+  return [...courtCase.hearings, ...courtCase.adjournments].findLast((record) => record.nextDate === date)?.purpose ?? '';
+};
+
+/** Explains an entry that has no business to show. */
+const describeEntry = (courtCase, { date, today, courtRows, isListed }) => {
+  if (courtRows.some((row) => row.business)) return '';
+  if (courtRows.length > 0) return courtRows.every((row) => row.isBusinessFetched) ? 'No business recorded.' : 'Business not fetched yet.';
+  if (date === courtCase.lastHearingDate) return 'Last hearing. Business not fetched yet.';
+  if (!isListed) return 'Not listed on this day.';
+  if (date === today) return 'Listed today.';
+  if (date > today) return courtCase.nextDateSource === 'conflict' ? 'Next date, to be confirmed.' : 'Next hearing.';
+  return courtCase.cnr ? 'Not in the eCourts history.' : 'Listed on this day.';
+};
+
+/** Returns 'active' while the advocate's date is in use, then 'confirmed' or 'replaced' by the court's, or 'past' after a later adjournment. */
+const getAdjournmentStatus = (courtCase, adjournment) => {
+  if (adjournment === getActiveAdjournment(courtCase)) return 'active';
+  const courtDates = [courtCase.nextHearing, courtCase.lastHearingDate, ...courtCase.hearings.flatMap(({ date, nextDate }) => [date, nextDate])];
+  if (courtDates.includes(adjournment.nextDate)) return 'confirmed';
+  return courtCase.nextDateSource === 'court' && adjournment === getLatestAdjournment(courtCase) ? 'replaced' : 'past';
+};
+
+/** Returns the entries of the Hearings tab, newest first: one for each day on which the case is listed, or about which the advocate wrote. */
+export const buildTimeline = (courtCase, { drafts, today }) => {
+  const listedDates = getListedDates(courtCase);
+  const annotatedDates = [...courtCase.adjournments, ...courtCase.notes, ...drafts].map(({ hearingDate }) => hearingDate);
+  const dates = [...new Set([...listedDates, ...annotatedDates])].sort().reverse();
+
+  return dates.map((date) => {
+    const courtRows = courtCase.hearings.filter((hearing) => hearing.date === date);
+    const adjournment = findOnDate(courtCase.adjournments, date);
+    return {
+      date,
+      isCourtRecord: courtRows.length > 0 || date === courtCase.lastHearingDate,
+      listedFor: getListedFor(courtCase, date, courtRows),
+      description: describeEntry(courtCase, { date, today, courtRows, isListed: listedDates.includes(date) }),
+      businessTexts: listDistinctValues(courtRows, 'business'),
+      judges: listDistinctValues(courtRows, 'judge'),
+      adjournment: adjournment && { ...adjournment, status: getAdjournmentStatus(courtCase, adjournment) },
+      note: findOnDate(courtCase.notes, date),
+      draft: findOnDate(drafts, date),
+    };
+  });
+};

@@ -1,0 +1,61 @@
+import { Calendar } from 'react-native-calendars';
+import { countCasesByDay } from '../database/agenda';
+import { useDatabaseQuery } from '../state/useDatabaseQuery';
+import { getMonthRange, listDates } from '../utils/dates';
+import AppText from './AppText';
+import DayCell from './DayCell';
+import Stack from './Stack';
+
+const MONDAY_INDEX = 1;
+const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+// The calendar swipes through its own header, so that stays mounted. The parent draws the month's name and the arrows.
+const HIDDEN_HEADER_STYLE = { display: 'none' };
+const CALENDAR_THEME = {
+  weekVerticalMargin: 0,
+  // Every month takes the height of six weeks, so that the arrows stay still while the user pages.
+  'stylesheet.calendar.main': { container: {}, monthView: { minHeight: 6 * 44, justifyContent: 'space-around' } },
+};
+
+const CalendarDay = ({ date, marking, onPress }) => <DayCell date={date.dateString} {...marking} onPress={() => onPress(date)} />;
+
+/** The month that contains the date `month`, with the number of cases on each day. A swipe calls `onPage` with 1 or -1. */
+const MonthCalendar = ({ month, selectedDate, minDate = '', surface = 'body', onSelect, onPage }) => {
+  const range = getMonthRange(month);
+  const { data: caseCounts } = useDatabaseQuery(countCasesByDay, range, ['cases']);
+  const getDayProps = (date) => ({ surface, caseCount: caseCounts?.[date], isSelected: date === selectedDate, disabled: date < minDate });
+
+  const handleMonthChange = ({ dateString }) => {
+    if (dateString < range.from) onPage(-1);
+    if (dateString > range.to) onPage(1);
+  };
+
+  return (
+    <Stack gap={4}>
+      <Stack horizontal aria-hidden>
+        {WEEKDAY_INITIALS.map((initial, index) => (
+          <Stack key={index} fill>
+            <AppText variant="overline" align="center" color={surface === 'header' ? 'onHeaderMuted' : 'textMuted'}>
+              {initial}
+            </AppText>
+          </Stack>
+        ))}
+      </Stack>
+      <Calendar
+        initialDate={range.from}
+        firstDay={MONDAY_INDEX}
+        markedDates={Object.fromEntries(listDates(range).map((date) => [date, getDayProps(date)]))}
+        dayComponent={CalendarDay}
+        theme={CALENDAR_THEME}
+        headerStyle={HIDDEN_HEADER_STYLE}
+        hideArrows
+        hideDayNames
+        hideExtraDays
+        enableSwipeMonths
+        onDayPress={({ dateString }) => onSelect(dateString)}
+        onMonthChange={handleMonthChange}
+      />
+    </Stack>
+  );
+};
+
+export default MonthCalendar;

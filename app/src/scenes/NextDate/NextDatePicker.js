@@ -1,0 +1,37 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo, useState } from 'react';
+import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
+import MonthCalendar from '../../components/MonthCalendar';
+import Stack from '../../components/Stack';
+import { addMonths, formatDate, getMonthRange } from '../../utils/dates';
+
+/** A calendar for choosing a date from `minDate` on. It shows how many cases each day already has. */
+const NextDatePicker = ({ value, minDate, initialMonth, onChange }) => {
+  const [month, setMonth] = useState(initialMonth);
+  const pageMonth = (monthCount) => setMonth(addMonths(month, monthCount));
+
+  return (
+    <Stack>
+      <Stack horizontal>
+        <IconButton
+          icon={ChevronLeft}
+          color="text"
+          label="Previous month"
+          disabled={getMonthRange(month).from <= minDate}
+          onPress={() => pageMonth(-1)}
+        />
+        <Stack fill>
+          <AppText variant="section" align="center" role="heading">
+            {formatDate(month, 'MMMM YYYY')}
+          </AppText>
+        </Stack>
+        <IconButton icon={ChevronRight} color="text" label="Next month" onPress={() => pageMonth(1)} />
+      </Stack>
+      <MonthCalendar month={month} selectedDate={value} minDate={minDate} onSelect={onChange} onPage={pageMonth} />
+    </Stack>
+  );
+};
+
+export default memo(NextDatePicker);
