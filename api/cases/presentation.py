@@ -1,5 +1,6 @@
 """How a case reads in pushes, messages and pages."""
 
+import re
 from datetime import date
 
 from django.template.defaultfilters import pluralize
@@ -13,6 +14,23 @@ def get_upcoming_hearing_date(case: Case, today: date) -> date | None:
     """Return the earliest effective date that has not passed. None means disposed or date awaited."""
     dates = (case.effective_next_hearing, case.conflicting_next_hearing)
     return next((hearing_date for hearing_date in dates if hearing_date and hearing_date >= today), None)
+
+
+def get_confirmed_hearing_date(case: Case, today: date) -> date | None:
+    """Return the date that a client may be told. There is none while the court and the advocate disagree."""
+    return None if case.conflicting_next_hearing else get_upcoming_hearing_date(case, today)
+
+
+def describe_missing_date(case: Case, today: date) -> str:
+    """Return what a client reads when the case has no confirmed date."""
+    if case.is_disposed:
+        return "disposed"
+    return "date to be confirmed" if get_upcoming_hearing_date(case, today) else "date awaited"
+
+
+def remove_honorific(advocate_name: str) -> str:
+    """Remove an "Adv." that the advocate typed, for a text that adds its own."""
+    return re.sub(r"^adv(ocate)?[. ]+", "", advocate_name, flags=re.IGNORECASE)
 
 
 def format_date(value: date) -> str:

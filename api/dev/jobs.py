@@ -3,8 +3,10 @@
 from collections.abc import Callable
 from datetime import datetime
 
+from dev.messaging.jobs import send_auto_sms
 from notifications.digests import send_due_digests
 
 JOBS: dict[str, Callable[[datetime], object]] = {
+    "send_auto_sms": send_auto_sms,
     "send_digests": send_due_digests,
 }

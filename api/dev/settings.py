@@ -26,3 +26,8 @@ PUSH_SENDER = "dev.push_sender.RecordingPushSender"
 
 PASSKEY_RP_ID = "localhost"
 PASSKEY_WEB_ORIGIN = f"http://localhost:{env.int('PREVIEW_PORT')}"
+
+SMS_SENDER = "dev.messaging.fakes.FakeSmsSender"
+WHATSAPP_GATEWAY = "dev.messaging.fakes.FakeWhatsAppGateway"
+WHATSAPP_APP_SECRET = "dev-only-app-secret"
+WHATSAPP_VERIFY_TOKEN = "dev-only-verify-token"

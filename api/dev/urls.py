@@ -10,5 +10,6 @@ urlpatterns = [
     path("dev/users/<str:email>", views.UserFlagsView.as_view()),
     path("dev/jobs/<str:name>", views.JobView.as_view()),
     path("", include("dev.ecourts.urls")),
+    path("", include("dev.messaging.urls")),
     path("", include("config.urls")),
 ]

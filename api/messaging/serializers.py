@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from cases.fields import ResponseSerializer
+from cases.fields import CamelCaseSerializer, ResponseSerializer
 from messaging.models import MessageLog
 
 
@@ -10,3 +10,12 @@ class MessageLogSerializer(ResponseSerializer):
     class Meta:
         model = MessageLog
         fields = ["id", "client_id", "channel", "auto", "status", "sent_at"]
+
+
+class NewMessageSerializer(CamelCaseSerializer):
+    id = serializers.UUIDField()
+    client_id = serializers.UUIDField()
+    channel = serializers.ChoiceField([MessageLog.Channel.SMS.value, MessageLog.Channel.EMAIL.value])
+    expected_next_hearing = serializers.DateField(allow_null=True)
+    expected_text = serializers.CharField(required=False, trim_whitespace=False)
+    expected_recipient = serializers.CharField(required=False)

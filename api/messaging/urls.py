@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from messaging.views import CaseMessagesView
+from messaging.whatsapp.views import WhatsAppWebhookView
+
+urlpatterns = [
+    path("cases/<uuid:case_id>/messages", CaseMessagesView.as_view()),
+    path("webhooks/whatsapp", WhatsAppWebhookView.as_view()),
+]

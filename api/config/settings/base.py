@@ -8,6 +8,7 @@ import environ
 
 from config.settings.courts import *
 from config.settings.logs import *
+from config.settings.messaging import *
 from config.settings.schedule import *
 
 env = environ.Env()
@@ -130,5 +131,3 @@ SPECTACULAR_SETTINGS = {
 }
 
 PUSH_SENDER = "notifications.delivery.ChannelsPushSender"
-SMS_SENDER = env.str("SMS_SENDER", "")
-WHATSAPP_GATEWAY = env.str("WHATSAPP_GATEWAY", "")

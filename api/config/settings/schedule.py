@@ -8,6 +8,9 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
     "send_digests": {"task": "notifications.tasks.send_digests", "schedule": crontab()},
     "send_overdue_date_changes": {"task": "notifications.tasks.send_overdue_date_changes", "schedule": crontab("*/10")},
     "purge_old_notifications": {"task": "notifications.tasks.purge_old_notifications", "schedule": crontab(minute=40)},
+    "send_auto_sms": {"task": "messaging.tasks.send_auto_sms", "schedule": crontab(minute="*/5")},
+    "recover_queued_messages": {"task": "messaging.tasks.recover_queued_messages", "schedule": crontab()},
+    "purge_whatsapp_receipts": {"task": "messaging.tasks.purge_whatsapp_receipts", "schedule": crontab(minute=25)},
 }
 
 # Tasks that wait on the court source have their own queue, so that they do not delay pushes and messages.

@@ -1,0 +1,54 @@
+"""The evening SMS about tomorrow's hearings."""
+
+from contextlib import suppress
+from dataclasses import asdict
+from datetime import date, datetime, time, timedelta
+from uuid import UUID
+
+from django.conf import settings
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from cases.models import Client
+from cases.writes import CaseDeletedError, write_case
+from messaging.models import MessageLog
+from messaging.sms.content import build_sms_content
+
+START_TIME = time(18, 0)
+END_TIME = time(21, 0)
+
+
+def queue_auto_sms(now: datetime) -> list[UUID]:
+    """Insert the messages that are due at `now`, and return their ids for delivery."""
+    local_now = timezone.localtime(now)
+    if not settings.SMS_SENDER or not START_TIME <= local_now.time() < END_TIME:
+        return []
+    message_ids = []
+    for case_id in set(_get_due_clients(local_now.date()).values_list("case_id", flat=True)):
+        with suppress(CaseDeletedError):
+            message_ids += _queue_case_messages(case_id, local_now.date())
+    return message_ids
+
+
+def _get_due_clients(today: date) -> QuerySet[Client]:
+    return Client.objects.filter(
+        is_deleted=False,
+        case__owner__auto_sms_enabled=True,
+        case__owner__is_active=True,
+        case__effective_next_hearing=today + timedelta(days=1),
+        case__conflicting_next_hearing=None,
+    ).exclude(messages__due_date=today)
+
+
+def _queue_case_messages(case_id: UUID, today: date) -> list[UUID]:
+    with write_case(case_id) as case:
+        content = asdict(build_sms_content(case, today))
+        # Queried again under the lock, because a concurrent run or a new date can have changed what is due.
+        messages = [
+            MessageLog(
+                case=case, client=client, channel=MessageLog.Channel.SMS, auto=True, due_date=today, content=content
+            )
+            for client in _get_due_clients(today).filter(case=case)
+        ]
+        MessageLog.objects.bulk_create(messages)
+    return [message.id for message in messages]
