@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from accounts.models import User
+from courts.source import get_court_source
 
 
 class EmailAddressField(serializers.EmailField):
@@ -59,7 +60,7 @@ class UserSerializer(serializers.ModelSerializer):
     @extend_schema_field(CapabilitiesSerializer)
     def get_capabilities(self, user: User) -> dict[str, bool]:
         return {
-            "courtSource": bool(settings.COURT_SOURCE and settings.ECOURTS_API_URL),
+            "courtSource": get_court_source() is not None,
             "sms": bool(settings.SMS_SENDER),
             "whatsapp": bool(settings.WHATSAPP_GATEWAY),
             "passkeys": bool(settings.PASSKEY_RP_ID),

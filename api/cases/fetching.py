@@ -1,6 +1,7 @@
 """Court records that a user requests: from a portal page that the phone supplies, or from the court source."""
 
-from contextlib import suppress
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -76,20 +77,11 @@ def count_on_demand_fetch(user: User) -> None:
         raise ApiError(429, "too_many_fetches", detail)
 
 
-def _fetch_record(user: User, cnr: str, page_html: str | None) -> FetchResult:
+@contextmanager
+def translate_page_errors() -> Iterator[None]:
+    """Raise 422 when a portal parser rejects a supplied page."""
     try:
-        if page_html is not None:
-            return FetchResult(_parse_supplied_page(page_html, cnr), RecordOrigin.PORTAL_PAGE)
-        return FetchResult(_fetch_from_source(user, cnr))
-    except CaseNotFoundError:
-        return FetchResult(error=Case.SyncError.NOT_FOUND)
-    except (SourceUnavailableError, RedisError):
-        return FetchResult(error=Case.SyncError.UNAVAILABLE)
-
-
-def _parse_supplied_page(page_html: str, cnr: str) -> CourtRecord:
-    try:
-        return parse_case_page(page_html, cnr)
+        yield
     except PortalRefusalError:
         # The portal's own error page is a source failure, unlike any other ParseError.
         raise
@@ -97,6 +89,18 @@ def _parse_supplied_page(page_html: str, cnr: str) -> CourtRecord:
         raise ApiError(422, "cnr_mismatch", "This eCourts page is for a different CNR.") from error
     except ParseError as error:
         raise ApiError(422, "page_not_recognized", "Peshi could not read this eCourts page.") from error
+
+
+def _fetch_record(user: User, cnr: str, page_html: str | None) -> FetchResult:
+    try:
+        if page_html is not None:
+            with translate_page_errors():
+                return FetchResult(parse_case_page(page_html, cnr), RecordOrigin.PORTAL_PAGE)
+        return FetchResult(_fetch_from_source(user, cnr))
+    except CaseNotFoundError:
+        return FetchResult(error=Case.SyncError.NOT_FOUND)
+    except (SourceUnavailableError, RedisError):
+        return FetchResult(error=Case.SyncError.UNAVAILABLE)
 
 
 def _fetch_from_source(user: User, cnr: str) -> CourtRecord | None:

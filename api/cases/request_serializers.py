@@ -17,6 +17,10 @@ MANUAL_HEADER_FIELDS = (*HEADER_FIELDS, "status", "stage")
 IDENTIFYING_FIELDS = ("cnr", "case_number", "petitioner", "respondent", "label")
 
 
+class BusinessPageSerializer(CamelCaseSerializer):
+    page_html = PageHtmlField()
+
+
 class CaseRefreshSerializer(CamelCaseSerializer):
     page_html = PageHtmlField(allow_null=True, default=None)
 

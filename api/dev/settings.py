@@ -12,12 +12,13 @@ SECRET_KEY = "dev-only-secret-key-that-production-never-uses"
 ALLOWED_HOSTS = ["127.0.0.1", "localhost", "10.0.2.2"]
 PUBLIC_URL = f"http://127.0.0.1:{env.int('API_PORT')}"
 
-INSTALLED_APPS = [*INSTALLED_APPS, "dev", "dev.ecourts"]
+INSTALLED_APPS = [*INSTALLED_APPS, "dev", "dev.ecourts", "dev.portal"]
 ROOT_URLCONF = "dev.urls"
 REST_FRAMEWORK = {**REST_FRAMEWORK, "DEFAULT_THROTTLE_RATES": {"sign_in": None, "admin_sign_in": None}}
 WHITENOISE_AUTOREFRESH = True
 WHITENOISE_USE_FINDERS = True
 
+COURT_SOURCE = "dev.portal.source_switch.create_source_if_enabled"
 EMAIL_BACKEND = "dev.email_backend.RecordingEmailBackend"
 DEFAULT_FROM_EMAIL = "Peshi <no-reply@example.com>"
 OPERATOR_EMAIL = "operator@example.com"

@@ -11,5 +11,6 @@ urlpatterns = [
     path("dev/jobs/<str:name>", views.JobView.as_view()),
     path("", include("dev.ecourts.urls")),
     path("", include("dev.messaging.urls")),
+    path("", include("dev.portal.urls")),
     path("", include("config.urls")),
 ]

@@ -1,5 +1,6 @@
 import { addDays, getToday } from '../../src/utils/dates';
 import ActionForm from './ActionForm';
+import CourtSourceToggle from './CourtSourceToggle';
 import { devApi } from './devApi';
 import Field from './Field';
 import Section from './Section';
@@ -20,6 +21,7 @@ const CourtSection = () => (
       <Field label="Record" name="cnr" defaultValue={TEST_CNRS[0]} />
       <Field label="Listed on" name="nextHearing" type="date" defaultValue={addDays(getToday(), 1)} />
     </ActionForm>
+    <CourtSourceToggle />
   </Section>
 );
 
