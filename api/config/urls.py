@@ -9,7 +9,7 @@ urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("sync.urls")),
     path("", include("cases.urls")),
-    path("", include("courts.urls")),
+    path("", include("cause_lists.urls")),
     path("", include("files.urls")),
     path("", include("imports.urls")),
     path("", include("messaging.urls")),
