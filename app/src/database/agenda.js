@@ -1,7 +1,7 @@
 import { parseListRow } from './caseList';
 
 // A case that the user both owns and was given by a colleague is listed once.
-const IS_NOT_SHARED_DUPLICATE = `case_id NOT IN (
+export const IS_NOT_SHARED_DUPLICATE = `case_id NOT IN (
   SELECT id FROM cases AS shared WHERE role = 'advocate' AND EXISTS (SELECT 1 FROM cases WHERE role = 'owner' AND cnr = shared.cnr)
 )`;
 

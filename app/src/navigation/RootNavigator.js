@@ -5,7 +5,10 @@ import OverlayHost from '../components/OverlayHost';
 import CaseDetailScreen from '../scenes/CaseDetail/CaseDetailScreen';
 import CaseFieldsScreen from '../scenes/CaseDetail/CaseFieldsScreen';
 import AddCaseScreen from '../scenes/Cases/AddCaseScreen';
+import CourtCauseListScreen from '../scenes/CauseLists/CourtCauseListScreen';
+import CourtPickerScreen from '../scenes/CauseLists/CourtPickerScreen';
 import PersonalCauseListScreen from '../scenes/CauseLists/PersonalCauseListScreen';
+import ExportScreen from '../scenes/Export/ExportScreen';
 import HearingNoteScreen from '../scenes/Hearings/HearingNoteScreen';
 import HomeTabs from './HomeTabs';
 
@@ -37,6 +40,9 @@ const RootNavigator = () => {
           <RootStack.Screen name="CaseDetail" component={CaseDetailScreen} />
           <RootStack.Screen name="CaseFields" component={CaseFieldsScreen} />
           <RootStack.Screen name="PersonalCauseList" component={PersonalCauseListScreen} />
+          <RootStack.Screen name="CourtPicker" component={CourtPickerScreen} />
+          <RootStack.Screen name="CourtCauseList" component={CourtCauseListScreen} />
+          <RootStack.Screen name="Export" component={ExportScreen} />
           <RootStack.Screen name="HearingNote" component={HearingNoteScreen} />
         </RootStack.Navigator>
       </OverlayHost>

@@ -19,6 +19,7 @@ export default [
     base_text TEXT NOT NULL,
     PRIMARY KEY (case_id, hearing_date)
   )`,
+  'CREATE TABLE recent_courts (sequence INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, selection TEXT NOT NULL)',
   'CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
 
   // The tables below are derived from server_cases and outbox.

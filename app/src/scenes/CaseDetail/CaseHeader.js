@@ -8,6 +8,7 @@ import Stack from '../../components/Stack';
 import { formatCaseNumber, formatCaseTitle, formatCourt, hasNamedParty } from '../../utils/caseText';
 import { joinParts } from '../../utils/text';
 import CaseMenuButton from './CaseMenuButton';
+import CaseReportButton from './CaseReportButton';
 import RefreshCaseButton from './RefreshCaseButton';
 
 const formatReference = (courtCase) =>
@@ -25,6 +26,7 @@ const CaseHeader = ({ courtCase, isExpanded }) => {
   const actions = (
     <>
       {courtCase.role === 'owner' && Boolean(courtCase.cnr) && <RefreshCaseButton courtCase={courtCase} />}
+      {courtCase.isFetched && <CaseReportButton courtCase={courtCase} />}
       <CaseMenuButton courtCase={courtCase} />
     </>
   );

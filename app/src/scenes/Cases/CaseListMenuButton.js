@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import IconButton from '../../components/IconButton';
 import MenuSheet from '../../components/MenuSheet';
@@ -6,10 +8,14 @@ import { useOpenOverlay } from '../../state/overlays';
 import { useSyncNow } from '../../state/useSyncNow';
 
 const CaseListMenuButton = () => {
+  const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   const syncNow = useSyncNow();
 
-  const items = [{ label: 'Sync now', icon: RefreshCw, onPress: syncNow.mutate }];
+  const items = [
+    { label: 'Export cases', icon: FileOutput, onPress: () => navigation.navigate('Export') },
+    { label: 'Sync now', icon: RefreshCw, onPress: syncNow.mutate },
+  ];
 
   return (
     <IconButton
