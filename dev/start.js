@@ -14,6 +14,8 @@ const { values: options } = parseArgs({
     'no-reload': { type: 'boolean', default: false },
   },
 });
+const shouldReload = !options['no-reload'];
+const omittedNames = options.without.split(',');
 const env = getDevEnvironment();
 
 if (!fs.existsSync(path.join(API_DIRECTORY, PYTHON))) {
@@ -21,11 +23,16 @@ if (!fs.existsSync(path.join(API_DIRECTORY, PYTHON))) {
   process.exit(1);
 }
 
-const preparationArguments = ['-m', 'dev.prepare', ...(options.reset ? ['--reset'] : [])];
-const preparation = spawnSync(PYTHON, preparationArguments, { cwd: API_DIRECTORY, env, stdio: 'inherit' });
-if (preparation.status !== 0) process.exit(1);
+const runOrExit = (command, commandArguments, cwd) => {
+  if (spawnSync(command, commandArguments, { cwd, env, stdio: 'inherit' }).status !== 0) process.exit(1);
+};
 
-const reloadFlag = options['no-reload'] ? '' : '--reload';
+runOrExit(PYTHON, ['-m', 'dev.prepare', ...(options.reset ? ['--reset'] : [])], API_DIRECTORY);
+// A page loads one bundle several times faster than the dev server's separate modules.
+if (!shouldReload && !omittedNames.includes('preview')) runOrExit('npm', ['run', '--silent', 'preview:build'], APP_DIRECTORY);
+
+const reloadFlag = shouldReload ? '--reload' : '';
+const previewScript = shouldReload ? 'preview' : 'preview:serve';
 const processes = [
   {
     name: 'api',
@@ -40,8 +47,8 @@ const processes = [
   },
   { name: 'beat', cwd: API_DIRECTORY, command: `${PYTHON} -m celery --quiet --app config beat --scheduler celery.beat.Scheduler` },
   { name: 'metro', address: `http://127.0.0.1:${env.METRO_PORT}`, cwd: APP_DIRECTORY, command: `npm start --silent -- --port ${env.METRO_PORT}` },
-  { name: 'preview', address: `http://localhost:${env.PREVIEW_PORT}`, cwd: APP_DIRECTORY, command: 'npm run --silent preview' },
-].filter(({ name }) => !options.without.split(',').includes(name));
+  { name: 'preview', address: `http://localhost:${env.PREVIEW_PORT}`, cwd: APP_DIRECTORY, command: `npm run --silent ${previewScript}` },
+].filter(({ name }) => !omittedNames.includes(name));
 
 for (const { name, address } of processes) {
   if (address) console.log(`${name.padEnd(8)} ${address}`);

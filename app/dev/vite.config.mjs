@@ -4,6 +4,7 @@ import { dropOfflineRequests } from './server/dropOfflineRequests.mjs';
 import { servePdfPrinter } from './server/servePdfPrinter.mjs';
 
 const API_URL = `http://127.0.0.1:${process.env.API_PORT ?? 8000}`;
+const PORT = Number(process.env.PREVIEW_PORT ?? 5173);
 // Libraries ship their browser implementations as `.web.*` files. The app has none.
 const EXTENSIONS = ['.web.mjs', '.web.js', '.web.ts', '.web.tsx', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
@@ -28,9 +29,17 @@ export default defineConfig(({ mode }) => ({
     exclude: ['@sqlite.org/sqlite-wasm'],
     rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: { '.js': 'jsx' } },
   },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+  },
   worker: { format: 'es' },
+  preview: { port: PORT },
   server: {
-    port: Number(process.env.PREVIEW_PORT ?? 5173),
+    port: PORT,
     strictPort: true,
     proxy: { '/api/': { target: API_URL, ws: true, rewrite: (path) => path.replace(/^\/api/, '') }, '/dev/': API_URL },
   },

@@ -23,17 +23,16 @@ const printPdf = async ({ html, orientation }) => {
   }
 };
 
+const addMiddleware = (server) => {
+  server.middlewares.use('/print-pdf', async (request, response, next) => {
+    try {
+      const pdf = await printPdf(await json(request));
+      response.setHeader('Content-Type', 'application/pdf').end(pdf);
+    } catch (error) {
+      next(error);
+    }
+  });
+};
+
 /** A Vite plugin that answers `POST /print-pdf {html, orientation}` with a PDF, which a page cannot produce by itself. */
-export const servePdfPrinter = () => ({
-  name: 'serve-pdf-printer',
-  configureServer: (server) => {
-    server.middlewares.use('/print-pdf', async (request, response, next) => {
-      try {
-        const pdf = await printPdf(await json(request));
-        response.setHeader('Content-Type', 'application/pdf').end(pdf);
-      } catch (error) {
-        next(error);
-      }
-    });
-  },
-});
+export const servePdfPrinter = () => ({ name: 'serve-pdf-printer', configureServer: addMiddleware, configurePreviewServer: addMiddleware });
