@@ -2,6 +2,7 @@
 
 import argparse
 import os
+import shutil
 import sys
 
 import django
@@ -40,6 +41,7 @@ def prepare_database(should_reset: bool) -> None:
     with connect_to_postgres() as connection:
         if should_reset:
             connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier))
+            shutil.rmtree(settings.MEDIA_ROOT, ignore_errors=True)
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [database_name]).fetchone():
             connection.execute(sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0").format(identifier))
 

@@ -3,7 +3,7 @@ from dev.environment import load_dev_environment
 load_dev_environment()
 
 from config.settings.base import *
-from config.settings.base import INSTALLED_APPS, REST_FRAMEWORK, env
+from config.settings.base import BASE_DIR, DATABASES, INSTALLED_APPS, REST_FRAMEWORK, env
 from dev.ecourts.settings import *
 
 # DEBUG stays off, because its HTML error pages would replace the JSON errors. Tracebacks are logged.
@@ -17,6 +17,8 @@ ROOT_URLCONF = "dev.urls"
 REST_FRAMEWORK = {**REST_FRAMEWORK, "DEFAULT_THROTTLE_RATES": {"sign_in": None, "admin_sign_in": None}}
 WHITENOISE_AUTOREFRESH = True
 WHITENOISE_USE_FINDERS = True
+# One directory per database, so that `--reset` deletes only the files of the database that it drops.
+MEDIA_ROOT = BASE_DIR / "var" / "media" / DATABASES["default"]["NAME"]
 
 COURT_SOURCE = "dev.portal.source_switch.create_source_if_enabled"
 EMAIL_BACKEND = "dev.email_backend.RecordingEmailBackend"

@@ -23,3 +23,16 @@ class Attachment(models.Model):
 
     def __str__(self) -> str:
         return f"Attachment id={self.id}"
+
+
+class PendingDeletion(models.Model):
+    """A storage key that no attachment or judgment refers to.
+
+    The storage is not transactional, so this row exists for as long as a crash could leave the file behind.
+    """
+
+    key = models.TextField(primary_key=True)
+    due_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return f"PendingDeletion key={self.key}"

@@ -1,7 +1,9 @@
+from django.core.files import File
 from rest_framework import serializers
 
 from cases.fields import ResponseSerializer
 from files.models import Attachment
+from files.storage import check_file_size
 
 
 class AttachmentSerializer(ResponseSerializer):
@@ -11,3 +13,15 @@ class AttachmentSerializer(ResponseSerializer):
     class Meta:
         model = Attachment
         fields = ["id", "name", "mime", "size_bytes", "storage_key", "thumbnail_key", "upload_state", "created_at"]
+
+
+class FileUploadSerializer(serializers.Serializer):
+    file = serializers.FileField(error_messages={"empty": "This file is empty."})
+
+    def validate_file(self, file: File) -> File:
+        check_file_size(file.size)
+        return file
+
+
+class AttachmentUploadSerializer(FileUploadSerializer):
+    id = serializers.UUIDField()

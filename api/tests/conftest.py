@@ -17,6 +17,11 @@ def flush_redis():
         redis.flushdb()
 
 
+@pytest.fixture(autouse=True)
+def isolate_media_root(settings, tmp_path_factory):
+    settings.MEDIA_ROOT = tmp_path_factory.mktemp("media")
+
+
 @pytest.fixture
 def user(db):
     return UserFactory()

@@ -10,6 +10,7 @@ from config.settings.courts import *
 from config.settings.logs import *
 from config.settings.messaging import *
 from config.settings.schedule import *
+from config.settings.storage import *
 
 env = environ.Env()
 

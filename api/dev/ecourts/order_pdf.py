@@ -19,7 +19,7 @@ def build_order_pdf(record: dict[str, Any], order: dict[str, Any]) -> bytes:
         ORDER_TEXT,
     ]
     last_page = ["The application is allowed. The parties shall bear their own costs.", "Pronounced in open court."]
-    return _build_pdf([first_page, last_page])
+    return build_text_pdf([first_page, last_page])
 
 
 def _build_content_stream(paragraphs: list[str]) -> str:
@@ -30,7 +30,7 @@ def _build_content_stream(paragraphs: list[str]) -> str:
     return f"<< /Length {len(stream)} >>\nstream\n{stream}\nendstream"
 
 
-def _build_pdf(pages: list[list[str]]) -> bytes:
+def build_text_pdf(pages: list[list[str]]) -> bytes:
     # Objects 1 to 3 are the catalog, the page tree and the font. Each page is followed by its content stream.
     page_object_numbers = range(4, 4 + 2 * len(pages), 2)
     page_references = " ".join(f"{number} 0 R" for number in page_object_numbers)

@@ -18,6 +18,7 @@ from cases.notes import NoteEdit, save_note
 from cases.timestamps import get_server_time
 from cases.writes import insert_cases, write_case
 from courts.records import CourtRecord
+from dev.seed.attachments import seed_attachments
 from dev.seed.court_records import get_court_day, is_for_respondent, publish_court_record
 from dev.seed.sharing import seed_sharing
 from sharing.models import Share
@@ -57,6 +58,7 @@ def seed_practice() -> None:
             case_ids[record.cnr] = _add_case(owners[row["owner"]], row, record, index)
     _add_diary_states(case_ids)
     _add_manual_case(meera)
+    seed_attachments()
     seed_sharing(meera)
     for cnr in SHARED_CNRS:
         with write_case(case_ids[cnr]) as case:
