@@ -8,9 +8,9 @@ from django.core.cache import cache
 from redis import RedisError
 
 from accounts.models import User
-from cases.fetching import count_on_demand_fetch
+from cases.fetching import count_on_demand_fetch, translate_page_errors
 from config.errors import ApiError
-from courts.errors import CourtError, PortalRefusalError, SourceUnavailableError
+from courts.errors import PortalRefusalError, SourceUnavailableError
 from courts.portal.cause_list_page import parse_cause_list_page
 from courts.records import CauseList, CauseListKind, Court, CourtComplex, DirectoryEntry
 from courts.source import CourtSource, get_court_source
@@ -59,11 +59,10 @@ def fetch_cause_list(
 
 def parse_supplied_cause_list(page_html: str) -> CauseList:
     try:
-        return parse_cause_list_page(page_html)
+        with translate_page_errors():
+            return parse_cause_list_page(page_html)
     except PortalRefusalError as error:
         raise _build_unavailable_error() from error
-    except CourtError as error:
-        raise ApiError(422, "page_not_recognized", "Peshi found no cause list on this eCourts page.") from error
 
 
 def _fetch_cached(user: User, key: str, timeout_seconds: int, fetch_result: Callable[[CourtSource], Result]) -> Result:

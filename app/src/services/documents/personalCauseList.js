@@ -3,6 +3,7 @@ import { readLocalCases } from '../../database/cases';
 import { formatCaseNumber, formatCaseTitle, formatCourt } from '../../utils/caseText';
 import { formatDate } from '../../utils/dates';
 import { getListedDates } from '../../utils/effectiveNextHearing';
+import { getListedPurpose } from '../../utils/listedPurpose';
 import { formatCount, joinParts } from '../../utils/text';
 import { buildOfficeTitleCell, formatLastCheck, formatOptionalDate } from './caseCells';
 import { html } from './html';
@@ -26,13 +27,6 @@ const isNextDate = (courtCase, date) => date === courtCase.effectiveNextHearing 
 const getPreviousDate = (courtCase, date) => {
   const earlierDates = getListedDates(courtCase).filter((listedDate) => listedDate < date && !isNextDate(courtCase, listedDate));
   return earlierDates.sort().at(-1) ?? null;
-};
-
-/** Once a case has been heard on `date`, its stage describes the hearing after that, so the purpose comes from the record that set `date`. */
-const getListedPurpose = (courtCase, date) => {
-  if (isNextDate(courtCase, date)) return courtCase.nextPurpose;
-  if (date === courtCase.nextHearing) return courtCase.stage;
-  return [...courtCase.hearings, ...courtCase.adjournments].find(({ nextDate }) => nextDate === date)?.purpose ?? '';
 };
 
 const buildEntry = (courtCase, date, itemNumber) => ({
