@@ -1,20 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useConfirm } from '../../components/useConfirm';
+import { getUser } from '../../database/user';
 import { refreshCase } from '../../services/cases';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useAction } from '../../state/useAction';
 
-const FAILURE_MESSAGES = {
-  not_found: 'No case found for this CNR. What you saved is kept.',
-  unavailable: 'eCourts isn’t responding. What you saved is kept.',
+const SCOPES = {
+  record: { portalRoute: 'PortalRefresh', successMessage: 'Up to date with eCourts.' },
+  business: { portalRoute: 'PortalBusiness', successMessage: 'Asked eCourts. The business appears here as it arrives.' },
 };
 
-/** Returns the action that reads the case's court record again and reports the result. */
-export const useCaseRefresh = (courtCase) => {
+const PORTAL_OFFER = {
+  title: 'eCourts isn’t responding',
+  message: 'What you saved is kept. Its website may still work, with one CAPTCHA.',
+  confirmLabel: 'Check on eCourts',
+  cancelLabel: 'Not now',
+  variant: 'filled',
+};
+
+const hasCourtSource = async ({ database }) => (await getUser(database)).capabilities.courtSource;
+
+/** Returns the action that reads the case's court record again: from the server's source, or else on the portal. */
+export const useCaseRefresh = (courtCase, scope = 'record') => {
+  const { portalRoute, successMessage } = SCOPES[scope];
   const account = useAccount();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirm();
   const showToast = useToast();
+
+  const openPortal = () => navigation.navigate(portalRoute, { caseId: courtCase.id });
+
+  const reportResult = ({ syncError }) => {
+    if (!syncError) showToast(successMessage);
+    else if (syncError === 'not_found') showToast('No case found for this CNR. What you saved is kept.', { isError: true });
+    else if (navigation.isFocused()) requestConfirmation(PORTAL_OFFER).then((isConfirmed) => isConfirmed && openPortal());
+    else showToast('eCourts isn’t responding. What you saved is kept.', { isError: true });
+  };
+
   return useAction(async () => {
-    const { syncError } = await refreshCase(account, { caseId: courtCase.id });
-    if (syncError) showToast(FAILURE_MESSAGES[syncError], { isError: true });
-    else showToast('Up to date with eCourts.');
+    if (!(await hasCourtSource(account))) return openPortal();
+    const refreshedCase = await refreshCase(account, { caseId: courtCase.id });
+    // A server that lost its source since the previous sync answers with the unchanged case.
+    return (await hasCourtSource(account)) ? reportResult(refreshedCase) : openPortal();
   });
 };

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { createPortalPage } from '../../services/portalPage';
+import { useFormAction } from '../../state/useAction';
+import { PortalError } from '../../utils/PortalError';
+import { parsePortalMessage } from '../../utils/portalMessages';
+
+/** Runs `processVisit(visit)` when the web view shows a search result, and passes its value to `onFinish`. */
+export const usePortalVisit = ({ processVisit, onFinish }) => {
+  const navigation = useNavigation();
+  const webViewRef = useRef(null);
+  const pageRef = useRef(null);
+  // A ref, because a second message can arrive before the next render.
+  const isProcessingRef = useRef(false);
+  const [formError, setFormError] = useState(null);
+  const [progress, setProgress] = useState(null);
+  const action = useFormAction(async (result) => processVisit({ ...result, page: pageRef.current, reportProgress: setProgress }));
+
+  useEffect(() => {
+    pageRef.current = createPortalPage((source) => webViewRef.current?.injectJavaScript(source));
+    return pageRef.current.close;
+  }, []);
+
+  const processResult = ({ pageHtml, businessDates }) => {
+    if (isProcessingRef.current) return;
+    isProcessingRef.current = true;
+    setProgress({ step: 'record' });
+    action.mutate(
+      { pageHtml, businessDates },
+      {
+        // The screen stays mounted during its closing transition.
+        onSuccess: (value) => navigation.isFocused() && onFinish(value),
+        onError: () => (isProcessingRef.current = false),
+      }
+    );
+  };
+
+  const handleMessage = (text) => {
+    const message = parsePortalMessage(text);
+    if (!message) return;
+    pageRef.current.receiveMessage(message);
+    if (message.type === 'load') setFormError(message.hasForm ? null : new PortalError('form_missing'));
+    if (message.type === 'result') processResult(message);
+  };
+
+  return {
+    webViewRef,
+    handleMessage,
+    progress,
+    isProcessing: action.isPending || action.isSuccess,
+    error: action.error ?? formError,
+    retryProcessing: () => processResult(action.variables),
+  };
+};
