@@ -10,6 +10,11 @@ import CourtPickerScreen from '../scenes/CauseLists/CourtPickerScreen';
 import PersonalCauseListScreen from '../scenes/CauseLists/PersonalCauseListScreen';
 import ExportScreen from '../scenes/Export/ExportScreen';
 import HearingNoteScreen from '../scenes/Hearings/HearingNoteScreen';
+import PortalBusinessScreen from '../scenes/Portal/PortalBusinessScreen';
+import PortalCauseListScreen from '../scenes/Portal/PortalCauseListScreen';
+import PortalDateCheckScreen from '../scenes/Portal/PortalDateCheckScreen';
+import PortalPreviewScreen from '../scenes/Portal/PortalPreviewScreen';
+import PortalRefreshScreen from '../scenes/Portal/PortalRefreshScreen';
 import HomeTabs from './HomeTabs';
 
 const RootStack = createStackNavigator();
@@ -44,6 +49,11 @@ const RootNavigator = () => {
           <RootStack.Screen name="CourtCauseList" component={CourtCauseListScreen} />
           <RootStack.Screen name="Export" component={ExportScreen} />
           <RootStack.Screen name="HearingNote" component={HearingNoteScreen} />
+          <RootStack.Screen name="PortalBusiness" component={PortalBusinessScreen} />
+          <RootStack.Screen name="PortalCauseList" component={PortalCauseListScreen} />
+          <RootStack.Screen name="PortalDateCheck" component={PortalDateCheckScreen} />
+          <RootStack.Screen name="PortalPreview" component={PortalPreviewScreen} />
+          <RootStack.Screen name="PortalRefresh" component={PortalRefreshScreen} />
         </RootStack.Navigator>
       </OverlayHost>
     </NavigationContainer>

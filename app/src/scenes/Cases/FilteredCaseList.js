@@ -11,6 +11,7 @@ import { listCases } from '../../database/caseList';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { usePagedLimit } from '../../state/usePagedLimit';
 import { useToday } from '../../state/useToday';
+import DateCheckBanner from '../Portal/DateCheckBanner';
 import CaseRow from './CaseRow';
 import { insertSectionHeadings } from './caseSections';
 
@@ -36,6 +37,7 @@ const FilteredCaseList = ({ role, filter, counts }) => {
       testID="case-list"
       items={insertSectionHeadings(cases, counts, today)}
       renderRow={renderRow}
+      ListHeaderComponent={role === 'owner' && filter === 'awaited' ? <DateCheckBanner /> : null}
       scrollResetKey={`${role} ${filter}`}
       bottomPadding={ADD_BUTTON_CLEARANCE}
       refreshControl={refreshControl}

@@ -5,6 +5,7 @@ import { useBottomInset } from '../../components/useBottomInset';
 import { listNoteDrafts } from '../../database/noteDrafts';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { useToday } from '../../state/useToday';
+import MissingHistoryButton from '../Portal/MissingHistoryButton';
 import HearingEntry from './HearingEntry';
 import { buildTimeline } from './timeline';
 import TodayNoteButton from './TodayNoteButton';
@@ -40,7 +41,12 @@ const HearingsTab = ({ courtCase, onScrolledChange }) => {
       data={entries}
       keyExtractor={(entry) => entry.date}
       renderItem={({ item }) => <HearingEntry courtCase={courtCase} entry={item} />}
-      ListHeaderComponent={todayNoteButton}
+      ListHeaderComponent={
+        <>
+          <MissingHistoryButton courtCase={courtCase} />
+          {todayNoteButton}
+        </>
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
       onScroll={reportScroll}
