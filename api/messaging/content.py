@@ -36,7 +36,7 @@ def build_content(case: Case, today: date) -> MessageContent:
         "case_number": format_case_number(case),
         "court": case.court or case.establishment or "the court",
         "update": format_date(hearing_date) if hearing_date else describe_missing_date(case, today),
-        "advocate": remove_honorific(case.owner.display_name),
+        "advocate": remove_honorific(case.owner.name) or case.owner.email,
     }
     return MessageContent(
         template_name="hearing" if hearing_date else "status",
