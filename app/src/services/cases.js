@@ -1,12 +1,13 @@
 import { v4 as createUuid } from 'uuid';
 import { postCasePreview, postCaseRefresh } from '../api/cases';
-import { findOwnCaseByCnr, readLocalCase, resolveCaseId } from '../database/cases';
+import { findOwnCaseByCnr, readLocalCase } from '../database/cases';
 import { deleteMutations, listCaseMutations } from '../database/outbox';
 import { replaceCase } from '../sync/replaceCase';
 import { getEditableFieldNames, OWNER_FIELDS } from '../utils/caseFields';
 import { getToday } from '../utils/dates';
 import { pickFields } from '../utils/objects';
 import { buildAdjournmentMutation } from './adjournments';
+import { listUnsentMutations, sendCaseRequest } from './caseRequests';
 import { commitEdit, editCase, enqueueEdit, enqueueMutation, readOwnCase } from './edits';
 
 /** The user already has the CNR as the case `caseId`. */
@@ -78,8 +79,6 @@ const replaceQueuedCase = (account, { caseId, cnr }) =>
     return replacementId;
   });
 
-const listUnsentMutations = async (database, caseId) => listCaseMutations(database, [await resolveCaseId(database, caseId)]);
-
 /** Replaces the mistyped CNR of a case that was never fetched, keeping its records. Returns the id that the case has afterwards. */
 export const correctCnr = async (account, { caseId, cnr }) => {
   const mutations = await listUnsentMutations(account.database, caseId);
@@ -89,15 +88,8 @@ export const correctCnr = async (account, { caseId, cnr }) => {
 };
 
 /** Has the server read the court's record again, and pulls the result. Returns the server's case, whose `syncError` reports a court failure. */
-export const refreshCase = async ({ database, api, sync }, { caseId, pageHtml }) => {
-  const mutations = await listUnsentMutations(database, caseId);
-  if (mutations.length > 0) await sync.syncNow();
-  try {
-    return await postCaseRefresh(api, await resolveCaseId(database, caseId), { pageHtml });
-  } finally {
-    await sync.requestSync();
-  }
-};
+export const refreshCase = (account, { caseId, pageHtml }) =>
+  sendCaseRequest(account, caseId, (serverCaseId) => postCaseRefresh(account.api, serverCaseId, { pageHtml }));
 
 export const deleteCase = (account, { caseId }) => commitEdit(account, async (tx) => enqueueDeletion(account, tx, await readOwnCase(tx, caseId)));
 

@@ -2,6 +2,7 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import { useState } from 'react';
 import Screen from '../../components/Screen';
 import HearingsTab from '../Hearings/HearingsTab';
+import ShareTab from '../Sharing/ShareTab';
 import CaseHeader from './CaseHeader';
 import CaseTabBar from './CaseTabBar';
 import NextDateCard from './NextDateCard';
@@ -26,6 +27,7 @@ const CaseDetail = ({ courtCase }) => {
         screenOptions={{ lazy: true }}
         screenListeners={({ route }) => ({ focus: () => setTabName(route.name) })}>
         <CaseTabs.Screen name="Hearings">{() => <HearingsTab courtCase={courtCase} onScrolledChange={setIsHistoryScrolled} />}</CaseTabs.Screen>
+        {courtCase.role === 'owner' && <CaseTabs.Screen name="Share">{() => <ShareTab courtCase={courtCase} />}</CaseTabs.Screen>}
       </CaseTabs.Navigator>
     </Screen>
   );

@@ -5,13 +5,18 @@ import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Stack from '../../components/Stack';
 import { useToday } from '../../state/useToday';
+import NotifyClientButton from '../Notify/NotifyClientButton';
 import { describeDateSource, describeNextDate } from './nextDateSummary';
 import UnfetchedCaseActions from './UnfetchedCaseActions';
 
 const renderActions = (courtCase) => {
   if (courtCase.role === 'advocate') return <Banner icon={Eye} tone="primary" title="Read-only." message={`Shared by ${courtCase.ownerName}`} />;
   if (!courtCase.isFetched) return <UnfetchedCaseActions courtCase={courtCase} />;
-  return null;
+  return (
+    <Stack horizontal gap={8}>
+      <NotifyClientButton courtCase={courtCase} />
+    </Stack>
+  );
 };
 
 const NextDateCard = ({ courtCase, hadBadge }) => {
