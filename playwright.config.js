@@ -13,6 +13,11 @@ module.exports = defineConfig({
   use: {
     baseURL: PREVIEW_URL,
     timezoneId: 'Asia/Kolkata',
+    // Without an answer, the notification prompt would cover the app as soon as it has a case.
+    storageState: {
+      cookies: [],
+      origins: [{ origin: PREVIEW_URL, localStorage: [{ name: 'preview:permission:notifications', value: '"granted"' }] }],
+    },
     actionTimeout: 20_000,
     navigationTimeout: 60_000,
     screenshot: 'only-on-failure',

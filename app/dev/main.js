@@ -5,8 +5,10 @@ import { createRoot } from 'react-dom/client';
 import App from '../src/App';
 import { device } from './fakes/device';
 import { installOfflineSwitch } from './fakes/network';
+import { startNotificationAlarms } from './fakes/notifications';
 import ControlPanel from './panel/ControlPanel';
 import { addFallbackFonts } from './phone/addFallbackFonts';
+import NotificationBanner from './phone/NotificationBanner';
 import PermissionPrompt from './phone/PermissionPrompt';
 import StatusBar from './phone/StatusBar';
 import { previewStore } from './previewStore';
@@ -15,6 +17,7 @@ const renderInto = (elementId, content) => createRoot(document.getElementById(el
 
 addFallbackFonts();
 installOfflineSwitch();
+startNotificationAlarms();
 
 renderInto('app', <App device={device} />);
 renderInto(
@@ -22,6 +25,7 @@ renderInto(
   <Provider store={previewStore}>
     <StatusBar />
     <PermissionPrompt />
+    <NotificationBanner />
   </Provider>
 );
 renderInto(

@@ -1,3 +1,4 @@
+import { createFakeCalendar, createFakeNotifications, createFakePushGateway, createFakeWebSocketOpener } from './fakeReminders';
 import { openMemoryConnection } from './sqlite';
 
 const createFakeStorage = () => {
@@ -42,5 +43,9 @@ export const createFakeDevice = (overrides = {}) => ({
   secureStorage: createFakeStorage(),
   settingsStorage: createFakeStorage(),
   network: createFakeNetwork(),
+  calendar: createFakeCalendar(),
+  notifications: createFakeNotifications(),
+  openWebSocket: createFakeWebSocketOpener(),
+  pushGateway: createFakePushGateway(),
   ...overrides,
 });

@@ -2,6 +2,7 @@ import { afterEach } from '@jest/globals';
 import { act, render } from '@testing-library/react-native';
 import axios from 'axios';
 import { createStore, Provider } from 'jotai';
+import { stopReminders } from '../src/services/reminders';
 import { DeviceContext } from '../src/state/device';
 import { useAccount, useSession, useSessionActions, useUser } from '../src/state/session';
 import { buildUser } from './factories';
@@ -11,7 +12,10 @@ import { createFakeDevice } from './fakeDevice';
 const openAccounts = new Set();
 
 afterEach(() => {
-  openAccounts.forEach((account) => account?.sync.stop());
+  openAccounts.forEach((account) => {
+    account.sync.stop();
+    stopReminders(account);
+  });
   openAccounts.clear();
 });
 
@@ -23,7 +27,7 @@ export const renderSession = async (element, { device, fakeApi }) => {
 
   const SessionProbe = ({ children }) => {
     Object.assign(current, { session: useSession(), actions: useSessionActions(), account: useAccount(), user: useUser() });
-    openAccounts.add(current.account);
+    if (current.account) openAccounts.add(current.account);
     return current.session.status === 'signedIn' ? children : null;
   };
   const Wrapper = ({ children }) => (

@@ -1,5 +1,5 @@
 import { createPersistentAtom, previewStore } from '../previewStore';
-import { assertPermission, promptForPermission } from './permissions';
+import { assertPermission, getPermissionStatus, promptForPermission } from './permissions';
 
 export const calendarEventsAtom = createPersistentAtom('calendarEvents', []);
 
@@ -11,6 +11,7 @@ const updateEvents = (update) => {
 const excludeEvent = (events, id) => events.filter((event) => event.id !== id);
 
 export const calendar = {
+  hasPermission: async () => getPermissionStatus('calendar') === 'granted',
   requestPermission: async () => {
     await promptForPermission('calendar');
     assertPermission('calendar');

@@ -8,9 +8,11 @@ import { files } from './files';
 import { fileTransfers } from './fileTransfers';
 import { links } from './links';
 import { network } from './network';
+import { notifications } from './notifications';
 import { passkeys } from './passkeys';
 import { pdfBuilder } from './pdfBuilder';
 import PdfView from './PdfView';
+import { pushGateway } from './pushGateway';
 import { shareSheet } from './shareSheet';
 import { createStorage } from './storage';
 import WebView from './WebView';
@@ -27,8 +29,11 @@ export const device = {
   files: { ...files, ...fileTransfers },
   links,
   network,
+  notifications,
+  openWebSocket: (url, protocols) => new WebSocket(url, protocols),
   passkeys,
   pdfBuilder,
+  pushGateway,
   secureStorage: createStorage('secure'),
   settingsStorage: createStorage('settings'),
   shareSheet,

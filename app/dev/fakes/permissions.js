@@ -12,7 +12,7 @@ export const permissionAtoms = {
 /** The unanswered prompts, oldest first: `{permission, resolve}`. */
 export const permissionPromptsAtom = atom([]);
 
-const getPermissionStatus = (permission) => previewStore.get(permissionAtoms[permission]);
+export const getPermissionStatus = (permission) => previewStore.get(permissionAtoms[permission]);
 
 export const assertPermission = (permission) => {
   if (getPermissionStatus(permission) !== 'granted') throw new PermissionDeniedError(permission);

@@ -5,6 +5,7 @@ import CopyButton from './CopyButton';
 import CourtSection from './CourtSection';
 import JobsSection from './JobsSection';
 import MessagesSection from './MessagesSection';
+import NotificationsSection from './NotificationsSection';
 import OpenedLinksSection from './OpenedLinksSection';
 import OperatorSection from './OperatorSection';
 import PhoneSection from './PhoneSection';
@@ -35,6 +36,7 @@ const ControlPanel = () => {
             ))}
           </Section>
           <MessagesSection />
+          <NotificationsSection />
         </div>
         <div className="column">
           <PhoneSection />

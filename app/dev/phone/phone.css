@@ -4,6 +4,7 @@
   --height: min(844px, 100dvh - 40px);
   --margin-top: round(down, (100dvh - var(--height)) / 2, 1px);
   position: relative;
+  anchor-name: --phone;
   flex: none;
   width: 390px;
   height: var(--height);

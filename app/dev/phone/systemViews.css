@@ -71,3 +71,41 @@
     cursor: zoom-out;
   }
 }
+
+.notification-banner {
+  position: fixed;
+  top: calc(anchor(--phone top) + 44px);
+  left: calc(anchor(--phone left) + 10px);
+  display: grid;
+  grid-template-columns: 38px 1fr;
+  gap: 2px 12px;
+  width: calc(anchor-size(--phone width) - 20px);
+  padding: 14px;
+  border: 1px solid var(--divider);
+  border-radius: 22px;
+  background: var(--card);
+  box-shadow: 0 8px 28px #0005;
+  color: var(--text);
+  font: inherit;
+  text-align: left;
+  cursor: pointer;
+
+  img {
+    grid-row: span 2;
+    width: 38px;
+    border-radius: 10px;
+    background: #0e4a41;
+  }
+
+  strong {
+    font: 14px/20px var(--font-bold);
+  }
+
+  span {
+    max-height: 6lh;
+    overflow: hidden;
+    font-size: 13px;
+    line-height: 18px;
+    white-space: pre-line;
+  }
+}

@@ -7,3 +7,5 @@ export const fetchUser = (api) => api.get('/me').then(getResponseBody);
 
 /** @returns {Promise<User>} */
 export const putUser = (api, fields) => api.put('/me', fields).then(getResponseBody);
+
+export const postAutoSmsRequest = (api) => api.post('/me/auto-sms-request');

@@ -22,3 +22,14 @@ export const countCasesByDay = async (database, { from, to }) => {
   );
   return Object.fromEntries(rows.map(({ date, caseCount }) => [date, caseCount]));
 };
+
+/** Returns the list rows of the cases whose next date, or its conflicting date, is from `from` to `to`, inclusive, nearest first. */
+export const listUpcomingCases = async (database, { from, to }) => {
+  const rows = await database.query(
+    `SELECT id AS case_id, header FROM cases
+    WHERE (effective_next_hearing BETWEEN ?1 AND ?2 OR conflicting_next_hearing BETWEEN ?1 AND ?2) AND ${IS_NOT_SHARED_DUPLICATE}
+    ORDER BY effective_next_hearing`,
+    [from, to]
+  );
+  return rows.map(parseListRow);
+};

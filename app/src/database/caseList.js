@@ -58,3 +58,5 @@ export const countCases = async (database, { role, today }) => {
   );
   return counts;
 };
+
+export const hasCases = async (database) => (await database.query('SELECT 1 FROM cases LIMIT 1')).length > 0;

@@ -61,6 +61,8 @@ const parseEvent = ({ id, title, startDate, description, notes }) =>
 
 /** All-day events in the app's own calendar, which the first save creates. */
 export const calendar = {
+  hasPermission: async () => (await CalendarEvents.checkPermissions()) === 'authorized',
+
   requestPermission: async () => assertAuthorized(await CalendarEvents.requestPermissions()),
 
   listEvents: async () => {

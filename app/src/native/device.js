@@ -9,9 +9,11 @@ import { files } from './files';
 import { fileTransfers } from './fileTransfers';
 import { createLinks } from './links';
 import { network } from './network';
+import { notifications } from './notifications';
 import { passkeys } from './passkeys';
 import { pdfBuilder } from './pdfBuilder';
 import PdfView from './PdfView';
+import { pushGateway } from './pushGateway';
 import { secureStorage } from './secureStorage';
 import { settingsStorage } from './settingsStorage';
 import { shareSheet } from './shareSheet';
@@ -30,8 +32,11 @@ export const device = {
   files: { ...files, ...fileTransfers },
   links: createLinks(Linking),
   network,
+  notifications,
+  openWebSocket: (url, protocols) => new WebSocket(url, protocols),
   passkeys,
   pdfBuilder,
+  pushGateway,
   secureStorage,
   settingsStorage,
   shareSheet,

@@ -6,17 +6,21 @@ import CaseListScreen from '../scenes/Cases/CaseListScreen';
 import CauseListsScreen from '../scenes/CauseLists/CauseListsScreen';
 import SettingsScreen from '../scenes/Settings/SettingsScreen';
 import HomeTabBar from './HomeTabBar';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 const BottomTabs = createBottomTabNavigator();
 
 const renderTabBar = (props) => <HomeTabBar {...props} />;
 
-const HomeTabs = () => (
-  <BottomTabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-    <BottomTabs.Screen name="Cases" component={CaseListScreen} options={{ title: 'Cases', icon: BriefcaseBusiness }} />
-    <BottomTabs.Screen name="CauseLists" component={CauseListsScreen} options={{ title: 'Cause lists', icon: ListOrdered }} />
-    <BottomTabs.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings', icon: Settings }} />
-  </BottomTabs.Navigator>
-);
+const HomeTabs = () => {
+  useNotificationNavigation();
+  return (
+    <BottomTabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <BottomTabs.Screen name="Cases" component={CaseListScreen} options={{ title: 'Cases', icon: BriefcaseBusiness }} />
+      <BottomTabs.Screen name="CauseLists" component={CauseListsScreen} options={{ title: 'Cause lists', icon: ListOrdered }} />
+      <BottomTabs.Screen name="Settings" component={SettingsScreen} options={{ title: 'Settings', icon: Settings }} />
+    </BottomTabs.Navigator>
+  );
+};
 
 export default HomeTabs;

@@ -1,4 +1,5 @@
 import { createApiClient } from '../api/client';
+import { postAutoSmsRequest } from '../api/user';
 import { openDatabase } from '../database/database';
 import { insertMutations } from '../database/outbox';
 import { getSyncValue, setSyncValue } from '../database/syncState';
@@ -34,4 +35,9 @@ export const updateUser = (account, changes) => {
     payload: { [name]: value },
   }));
   return commitEdit(account, (tx) => insertMutations(tx, mutations));
+};
+
+export const requestAutoSms = async ({ api, sync }) => {
+  await postAutoSmsRequest(api);
+  await sync.syncNow();
 };

@@ -1,5 +1,8 @@
 import { postSignInCode, postSignInCodeRequest, postSignOut } from '../api/auth';
 import { createApiClient } from '../api/client';
+import { removeCalendar } from './calendarSync';
+import { removeNotifications } from './pushes';
+import { waitForReminders } from './reminders';
 
 const SESSION_KEY = 'session';
 const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';
@@ -54,7 +57,7 @@ const removeSession = ({ device }) => device.secureStorage.remove(SESSION_KEY);
 const queueTokenRevocation = ({ device, token }) => updateUnrevokedTokens(device, (tokens) => [...tokens, token]);
 
 // Each step takes the account. A step that reads the database goes before deleteDatabase.
-const SIGN_OUT_STEPS = [stopSync, deleteDatabase, removeSession, queueTokenRevocation];
+const SIGN_OUT_STEPS = [stopSync, waitForReminders, removeNotifications, removeCalendar, deleteDatabase, removeSession, queueTokenRevocation];
 
 /** Removes the account from the phone, without the network. A step that fails does not keep the others from running. */
 export const removeAccountFromDevice = async (account) => {

@@ -2,6 +2,7 @@ import { atom, useAtomValue, useStore } from 'jotai';
 import { useCallback, useMemo } from 'react';
 import { getUser } from '../database/user';
 import { closeAccount, openAccount, updateUser } from '../services/account';
+import { startReminders } from '../services/reminders';
 import {
   expireSession,
   loadExpiredEmail,
@@ -53,7 +54,7 @@ const activateSession = async (store, device, session) => {
   await reloadUser(store, account);
   const unsubscribeFromUser = account.database.subscribe(['sync_state', 'outbox'], () => reloadUser(store, account).catch(console.warn));
   store.set(accountAtom, account);
-  store.set(unsubscribersAtom, [unsubscribeFromUser, addSyncTriggers(account)]);
+  store.set(unsubscribersAtom, [unsubscribeFromUser, startReminders(account), addSyncTriggers(account)]);
   setStatus(store, 'signedIn');
 };
 
@@ -70,6 +71,20 @@ const restoreSession = async (store, device) => {
   }
   store.set(isRestoringAtom, false);
   revokeSignedOutTokens(device).catch(console.warn);
+};
+
+const waitUntilRestored = (store) =>
+  new Promise((resolve) => {
+    const unsubscribe = store.sub(isRestoringAtom, () => {
+      unsubscribe();
+      resolve();
+    });
+  });
+
+/** Restores the session outside React. Returns its account, or null when nobody is signed in. */
+export const restoreAccount = async (store, device) => {
+  await (store.get(isRestoringAtom) ? waitUntilRestored(store) : restoreSession(store, device));
+  return store.get(sessionAtom).status === 'signedIn' ? store.get(accountAtom) : null;
 };
 
 const startSession = async (store, device, session) => {

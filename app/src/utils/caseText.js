@@ -34,3 +34,6 @@ export const formatCourt = ({ court, establishment, district }) => {
   const courtName = court || establishment;
   return courtName.toLowerCase().includes(district.toLowerCase()) ? courtName : joinParts([courtName, district], ', ');
 };
+
+/** "O.S. 448/2022 · Kavitha Shetty vs Prakash Builders" */
+export const formatCaseHeadline = (courtCase) => joinParts([formatCaseNumber(courtCase), formatCaseTitle(courtCase)]);

@@ -1,7 +1,13 @@
 import { StyleSheet } from 'react-native';
 import SyncBanner from '../../components/SyncBanner';
+import NotificationPermissionBanner from './NotificationPermissionBanner';
 
-const CaseListBanners = () => <SyncBanner style={styles.banner} />;
+const CaseListBanners = () => (
+  <>
+    <SyncBanner style={styles.banner} />
+    <NotificationPermissionBanner style={styles.banner} />
+  </>
+);
 
 const styles = StyleSheet.create({ banner: { marginHorizontal: 12, marginVertical: 4 } });
 

@@ -3,8 +3,12 @@ import AppText from '../../components/AppText';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
+import SectionHeading from '../../components/SectionHeading';
 import TabHeader from '../../components/TabHeader';
 import { useDevice } from '../../state/device';
+import AutoSmsRow from './AutoSmsRow';
+import CalendarSyncRow from './CalendarSyncRow';
+import DigestTimeRow from './DigestTimeRow';
 import ProfileRow from './ProfileRow';
 import SignOutRow from './SignOutRow';
 
@@ -14,6 +18,12 @@ const SettingsScreen = () => {
     <Screen header={<TabHeader title="Settings" />}>
       <ScrollBody layout="list">
         <ProfileRow />
+        <SectionHeading title="Reminders" />
+        <RowGroup>
+          <DigestTimeRow />
+          <CalendarSyncRow />
+          <AutoSmsRow />
+        </RowGroup>
         <ExitGroup>
           <RowGroup>
             <SignOutRow />
