@@ -85,3 +85,25 @@ export const buildClient = (overrides) => ({
   updatedAt: TIMESTAMP,
   ...overrides,
 });
+
+export const buildJudgment = (overrides) => ({
+  id: 'judgment-1',
+  kind: 'interim',
+  date: '2026-11-24',
+  title: 'Order on I.A. 2',
+  sourceRef: 'interim:2026-11-24:1',
+  fileKey: null,
+  ...overrides,
+});
+
+export const buildAttachment = (overrides) => ({
+  id: 'attachment-1',
+  name: 'Plaint.pdf',
+  mime: 'application/pdf',
+  sizeBytes: 655360,
+  storageKey: 'key-1',
+  thumbnailKey: null,
+  uploadState: 'done',
+  createdAt: TIMESTAMP,
+  ...overrides,
+});

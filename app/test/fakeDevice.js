@@ -1,4 +1,5 @@
 import { createFakeCalendar, createFakeNotifications, createFakePushGateway, createFakeWebSocketOpener } from './fakeReminders';
+import { createFakeFiles } from './fakeFiles';
 import { openMemoryConnection } from './sqlite';
 
 const createFakeStorage = () => {
@@ -43,6 +44,7 @@ export const createFakeDevice = (overrides = {}) => ({
   secureStorage: createFakeStorage(),
   settingsStorage: createFakeStorage(),
   network: createFakeNetwork(),
+  files: createFakeFiles(),
   calendar: createFakeCalendar(),
   notifications: createFakeNotifications(),
   openWebSocket: createFakeWebSocketOpener(),

@@ -15,11 +15,6 @@ export const listJudgments = async (database, { kind = null, limit = NO_LIMIT })
   return rows.map((row) => ({ ...parseRecord(row), courtCase: parseListRow(row) }));
 };
 
-export const listAttachments = async (database) => {
-  const rows = await database.query('SELECT case_id, data FROM attachments');
-  return rows.map(parseRecord);
-};
-
 /** Returns the clients of cases other than `caseId` whose name contains `name`: the latest record of each name and mobile. */
 export const listClientSuggestions = async (database, { name, caseId, limit = DEFAULT_SUGGESTION_LIMIT }) => {
   if (!name.trim()) return [];

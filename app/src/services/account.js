@@ -4,6 +4,7 @@ import { openDatabase } from '../database/database';
 import { insertMutations } from '../database/outbox';
 import { getSyncValue, setSyncValue } from '../database/syncState';
 import { createSyncEngine } from '../sync/syncEngine';
+import { createUploadQueue } from '../sync/uploadQueue';
 import { commitEdit } from './edits';
 
 /** Opens the database of the session's user and returns the object that every service takes as its first argument. */
@@ -13,7 +14,8 @@ export const openAccount = async (device, { token, user }, onUnauthorized) => {
     if (!(await getSyncValue(database, 'user'))) await setSyncValue(database, 'user', user);
     const api = createApiClient({ apiUrl: device.config.apiUrl, token, onUnauthorized });
     const sync = await createSyncEngine({ database, api });
-    return { userId: user.id, database, api, sync, device, token };
+    const account = { userId: user.id, database, api, sync, device, token };
+    return { ...account, uploads: createUploadQueue(account) };
   } catch (error) {
     await database.close();
     throw error;
@@ -21,8 +23,9 @@ export const openAccount = async (device, { token, user }, onUnauthorized) => {
 };
 
 /** Stops syncing and closes the database, keeping its data and outbox. */
-export const closeAccount = ({ sync, database }) => {
+export const closeAccount = ({ sync, uploads, database }) => {
   sync.stop();
+  uploads.stop();
   return database.close();
 };
 

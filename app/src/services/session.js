@@ -1,5 +1,6 @@
 import { postSignInCode, postSignInCodeRequest, postSignOut } from '../api/auth';
 import { createApiClient } from '../api/client';
+import { getAccountDirectory } from '../utils/filePaths';
 import { removeCalendar } from './calendarSync';
 import { removeNotifications } from './pushes';
 import { waitForReminders } from './reminders';
@@ -50,14 +51,28 @@ export const revokeSignedOutTokens = async (device) => {
 
 const stopSync = ({ sync }) => sync.stop();
 
+const stopUploads = ({ uploads }) => uploads.stop();
+
 const deleteDatabase = ({ database }) => database.delete();
+
+const deleteFiles = (account) => account.device.files.remove(getAccountDirectory(account));
 
 const removeSession = ({ device }) => device.secureStorage.remove(SESSION_KEY);
 
 const queueTokenRevocation = ({ device, token }) => updateUnrevokedTokens(device, (tokens) => [...tokens, token]);
 
 // Each step takes the account. A step that reads the database goes before deleteDatabase.
-const SIGN_OUT_STEPS = [stopSync, waitForReminders, removeNotifications, removeCalendar, deleteDatabase, removeSession, queueTokenRevocation];
+const SIGN_OUT_STEPS = [
+  stopSync,
+  stopUploads,
+  waitForReminders,
+  removeNotifications,
+  removeCalendar,
+  deleteDatabase,
+  deleteFiles,
+  removeSession,
+  queueTokenRevocation,
+];
 
 /** Removes the account from the phone, without the network. A step that fails does not keep the others from running. */
 export const removeAccountFromDevice = async (account) => {

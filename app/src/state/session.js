@@ -119,7 +119,7 @@ export const useSessionActions = () => {
   );
 };
 
-/** Returns `{userId, database, api, sync, device, token}`, the same object for a whole session. */
+/** Returns `{userId, database, api, sync, uploads, device, token}`, the same object for a whole session. */
 export const useAccount = () => useAtomValue(accountAtom);
 
 export const useUser = () => useAtomValue(userAtom);

@@ -7,7 +7,7 @@ import { sendMutation } from './sendMutation';
 
 const MAX_PARALLEL_REQUESTS = 5;
 
-const isTemporaryFailure = ({ isNetworkError, status }) => isNetworkError || status === 408 || status === 429 || status >= 500;
+export const isTemporaryFailure = ({ isNetworkError, status }) => isNetworkError || status === 408 || status === 429 || status >= 500;
 
 const rejectMutation = async (tx, mutation, { status, code, detail, fields }) => {
   if (code === 'case_deleted') {

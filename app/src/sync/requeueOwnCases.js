@@ -1,4 +1,5 @@
 import { rebuildDerivedRows } from '../database/derivedTables';
+import { requeueOwnAttachments } from '../database/localFiles';
 import { deleteMutations, insertMutations, listAllMutations } from '../database/outbox';
 import { listOwnServerCases } from '../database/serverCases';
 import { setSyncValue } from '../database/syncState';
@@ -42,5 +43,6 @@ export const requeueOwnCases = (database) =>
     await deleteMutations(tx, unsentMutations);
     await insertMutations(tx, [...cases.flatMap(buildCaseMutations), ...unsentMutations]);
     await rebuildDerivedRows(tx, [...new Set(unsentMutations.map(({ caseId }) => caseId))]);
+    await requeueOwnAttachments(tx);
     await setSyncValue(tx, 'cursor', null);
   });

@@ -1,4 +1,5 @@
 import { fetchUser } from '../api/user';
+import { countUnsentFiles } from '../database/localFiles';
 import { countMutations } from '../database/outbox';
 import { getSyncValue, setSyncValue } from '../database/syncState';
 import { createBackoff, getRetryDelayMs } from './backoff';
@@ -23,17 +24,19 @@ const syncAccount = async (context) => {
   await setSyncValue(context.database, 'user', await fetchUser(context.api));
 };
 
+const countUnsent = async (database) => ({ ...(await countMutations(database)), ...(await countUnsentFiles(database)) });
+
 const createStatusStore = async (database) => {
   const listeners = new Set();
   const lastSyncedAt = await getSyncValue(database, 'lastSyncedAt');
-  const mutationCounts = await countMutations(database);
-  let status = { isOnline: true, isSyncing: false, hasCompletedFirstPull: lastSyncedAt !== null, lastSyncedAt, error: null, ...mutationCounts };
+  const unsentCounts = await countUnsent(database);
+  let status = { isOnline: true, isSyncing: false, hasCompletedFirstPull: lastSyncedAt !== null, lastSyncedAt, error: null, ...unsentCounts };
 
   const updateStatus = (changes) => {
     status = { ...status, ...changes };
     listeners.forEach((listener) => listener());
   };
-  database.subscribe(['outbox'], () => countMutations(database).then(updateStatus, (error) => updateStatus({ error })));
+  database.subscribe(['outbox', 'local_files'], () => countUnsent(database).then(updateStatus, (error) => updateStatus({ error })));
 
   return {
     updateStatus,

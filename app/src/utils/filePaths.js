@@ -17,3 +17,10 @@ export const getAccountDirectory = ({ userId }) => `accounts/${userId}`;
 
 /** Returns the path of the file `name`, which may be any text, in `subdirectory` of the account's directory. */
 export const getAccountFilePath = (account, subdirectory, name) => `${getAccountDirectory(account)}/${subdirectory}/${sanitizeFileName(name)}`;
+
+const getLocalFileSubdirectory = ({ id }) => `files/${id}`;
+
+/** Each local file has its own directory, because other apps show the last segment of a path as the file's name. */
+export const getLocalFileDirectory = (account, file) => `${getAccountDirectory(account)}/${getLocalFileSubdirectory(file)}`;
+
+export const getLocalFilePath = (account, file) => getAccountFilePath(account, getLocalFileSubdirectory(file), file.name);

@@ -21,6 +21,18 @@ export default [
   )`,
   'CREATE TABLE recent_courts (sequence INTEGER PRIMARY KEY AUTOINCREMENT, id TEXT NOT NULL UNIQUE, selection TEXT NOT NULL)',
   'CREATE TABLE sync_state (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
+  `CREATE TABLE local_files (
+    id TEXT PRIMARY KEY,
+    kind TEXT NOT NULL,
+    case_id TEXT NOT NULL,
+    name TEXT NOT NULL,
+    mime TEXT NOT NULL,
+    size_bytes INTEGER,
+    created_at TEXT NOT NULL,
+    upload_state TEXT NOT NULL,
+    rejection TEXT
+  )`,
+  'CREATE TABLE deleted_attachments (id TEXT PRIMARY KEY)',
 
   // The tables below are derived from server_cases and outbox.
   `CREATE TABLE cases (

@@ -23,12 +23,12 @@ const buildQuestion = (unsentCount) =>
 
 const SignOutRow = () => {
   const requestConfirmation = useConfirm();
-  const { pendingMutationCount, failedMutationCount } = useSyncStatus();
+  const { pendingMutationCount, failedMutationCount, unsentFileCount } = useSyncStatus();
   const sessionActions = useSessionActions();
   const signOut = useAction(() => sessionActions.signOut());
 
   const confirmSignOut = async () => {
-    if (await requestConfirmation(buildQuestion(pendingMutationCount + failedMutationCount))) signOut.mutate();
+    if (await requestConfirmation(buildQuestion(pendingMutationCount + failedMutationCount + unsentFileCount))) signOut.mutate();
   };
 
   return <ListRow icon={LogOut} title="Sign out" trailing={signOut.isPending && <Spinner />} onPress={confirmSignOut} />;
