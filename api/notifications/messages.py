@@ -22,14 +22,10 @@ def is_moved_earlier(case: Case, previous_date: date | None) -> bool:
 def build_date_change_message(case: Case, previous_date: date | None) -> PushMessage:
     has_sound = is_moved_earlier(case, previous_date)
     subject = "Date moved earlier" if has_sound else "Case disposed" if case.is_disposed else "Date updated"
-    status = _format_status(case)
-    if previous_date and previous_date != case.next_hearing and not case.is_disposed:
-        status += f" (was {format_date(previous_date)})"
-    conflict = "This differs from the date in your diary." if case.conflicting_next_hearing else ""
     return PushMessage(
         key=f"case:{case.id}",
         title=f"{subject}: {format_case_number(case)}",
-        body="\n".join(filter(None, [status, conflict, format_advocate_title(case)])),
+        body="\n".join(filter(None, [_format_change(case, previous_date), format_advocate_title(case)])),
         has_sound=has_sound,
         case_id=case.id,
     )
@@ -64,6 +60,16 @@ def build_digest_message(today: date, today_cases: Sequence[Case], tomorrow_case
         has_sound=True,
         date=today,
     )
+
+
+def _format_change(case: Case, previous_date: date | None) -> str:
+    status = _format_status(case)
+    diary_dates = (case.effective_next_hearing, case.conflicting_next_hearing)
+    if advocate_date := next((diary_date for diary_date in diary_dates if diary_date != case.next_hearing), None):
+        return f"{status} on eCourts. Your date is {format_date(advocate_date)}."
+    if previous_date and previous_date != case.next_hearing and not case.is_disposed:
+        return f"{status} (was {format_date(previous_date)})"
+    return status
 
 
 def _format_status(case: Case) -> str:

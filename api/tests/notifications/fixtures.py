@@ -14,3 +14,7 @@ def sent_pushes(settings):
     settings.PUSH_SENDER = "tests.notifications.fixtures.FakePushSender"
     FakePushSender.sent_pushes.clear()
     return FakePushSender.sent_pushes
+
+
+def get_titles(sent_pushes):
+    return [message.title for _, message in sent_pushes]
