@@ -52,7 +52,7 @@ const buildFactTable = (courtCase) => {
   const facts = {
     Status: isPending ? 'Pending' : joinParts(['Disposed', courtCase.disposal]),
     'Next date': isPending && html`<b>${formatNextDate(courtCase)}</b>`,
-    Stage: isPending && courtCase.nextPurpose,
+    Stage: isPending && courtCase.stage,
     'Decided on': formatOptionalDate(courtCase.decisionDate),
     'Filed on': formatOptionalDate(courtCase.filingDate),
     CNR: courtCase.cnr,
