@@ -7,6 +7,8 @@ module.exports = {
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/integration/'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup', '<rootDir>/test/setup.js'],
+  // The first test that renders the whole app also compiles React Native's lazily required modules.
+  testTimeout: 60_000,
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
 };
