@@ -27,6 +27,8 @@ class User(AbstractBaseUser, PermissionsMixin):
     auto_sms_requested_at = models.DateTimeField("automated SMS requested at", null=True, blank=True)
     is_active = models.BooleanField(default=True)
     is_staff = models.BooleanField(default=False)
+    # Set from the request to delete the account until a task erases this row.
+    is_deleted = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     objects = UserManager()

@@ -9,7 +9,6 @@ urlpatterns = [
     path("auth/signout", views.SignOutView.as_view()),
     path("auth/passkey/options", passkey_views.AuthenticationOptionsView.as_view()),
     path("auth/passkey/verify", passkey_views.PasskeyVerificationView.as_view()),
-    path("me", views.CurrentUserView.as_view()),
     path("me/push-token", views.PushTokenView.as_view()),
     path("me/auto-sms-request", views.AutoSmsRequestView.as_view()),
     path("me/passkeys", passkey_views.PasskeyListView.as_view()),

@@ -1,6 +1,7 @@
 from django.urls import path, register_converter
 
 from sync.converters import DateConverter
+from sync.views.account import AccountView
 from sync.views.business import BusinessPageView
 from sync.views.cases import CaseDetailView, CaseListView, CaseRefreshView
 from sync.views.records import AdjournmentView, ClientView, NoteView
@@ -8,6 +9,7 @@ from sync.views.records import AdjournmentView, ClientView, NoteView
 register_converter(DateConverter, "date")
 
 urlpatterns = [
+    path("me", AccountView.as_view()),
     path("cases", CaseListView.as_view()),
     path("cases/<uuid:case_id>", CaseDetailView.as_view()),
     path("cases/<uuid:case_id>/refresh", CaseRefreshView.as_view()),
