@@ -1,16 +1,17 @@
 import { useController } from 'react-hook-form';
 import TextField from './TextField';
 
-/** A TextField bound to the react-hook-form field `name`. `normalize` rewrites the text as it is typed or pasted. */
-const FormTextField = ({ control, name, normalize = (text) => text, ...textFieldProps }) => {
+/** A TextField bound to the react-hook-form field `name`. With `onNext` the return key reads Next and keeps the keyboard open. */
+const FormTextField = ({ control, name, onNext, ...textFieldProps }) => {
   const { field, fieldState } = useController({ control, name });
   return (
     <TextField
       ref={field.ref}
       value={field.value}
       error={fieldState.error?.message}
-      onChangeText={(text) => field.onChange(normalize(text))}
+      onChangeText={field.onChange}
       onBlur={field.onBlur}
+      {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
       {...textFieldProps}
     />
   );

@@ -14,5 +14,5 @@ it.each([
 });
 
 it('formats a mobile in two groups', () => {
-  expect(formatMobile('9000000001')).toBe('90000 00001');
+  expect(formatMobile('9000000001')).toBe('+91 90000 00001');
 });

@@ -1,6 +1,7 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
 import { useState } from 'react';
 import Screen from '../../components/Screen';
+import ClientsTab from '../Clients/ClientsTab';
 import HearingsTab from '../Hearings/HearingsTab';
 import ShareTab from '../Sharing/ShareTab';
 import CaseHeader from './CaseHeader';
@@ -27,6 +28,7 @@ const CaseDetail = ({ courtCase }) => {
         screenOptions={{ lazy: true }}
         screenListeners={({ route }) => ({ focus: () => setTabName(route.name) })}>
         <CaseTabs.Screen name="Hearings">{() => <HearingsTab courtCase={courtCase} onScrolledChange={setIsHistoryScrolled} />}</CaseTabs.Screen>
+        {courtCase.role === 'owner' && <CaseTabs.Screen name="Clients">{() => <ClientsTab courtCase={courtCase} />}</CaseTabs.Screen>}
         {courtCase.role === 'owner' && <CaseTabs.Screen name="Share">{() => <ShareTab courtCase={courtCase} />}</CaseTabs.Screen>}
       </CaseTabs.Navigator>
     </Screen>

@@ -1,6 +1,8 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment } from 'react';
 import Card from '../../components/Card';
 import DetailRow from '../../components/DetailRow';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import SectionHeading from '../../components/SectionHeading';
@@ -8,10 +10,20 @@ import StackHeader from '../../components/StackHeader';
 import { buildCaseFieldSections } from './caseFieldSections';
 import CaseLoader from './CaseLoader';
 
-const CaseFieldsScreen = ({ route }) => (
+const CaseFieldsScreen = ({ navigation, route }) => (
   <CaseLoader caseId={route.params.caseId}>
     {(courtCase) => (
-      <Screen header={<StackHeader title="Case details" />}>
+      <Screen
+        header={
+          <StackHeader
+            title="Case details"
+            actions={
+              courtCase.role === 'owner' && (
+                <IconButton icon={Pencil} label="Edit case" onPress={() => navigation.navigate('EditCase', { caseId: courtCase.id })} />
+              )
+            }
+          />
+        }>
         <ScrollBody layout="list">
           {buildCaseFieldSections(courtCase).map(({ title, fields }) => (
             <Fragment key={title}>

@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import MenuSheet from '../../components/MenuSheet';
 import { useOpenOverlay } from '../../state/overlays';
 import { formatCaseNumber } from '../../utils/caseText';
+import { useCaseEditMenuItems } from '../CaseEdit/useCaseEditMenuItems';
 import { useLeaveShareItem } from '../Sharing/useLeaveShareItem';
 import { useCaseDeletion } from './useCaseDeletion';
 
@@ -13,11 +14,13 @@ const CaseMenuButton = ({ courtCase }) => {
   const navigation = useNavigation();
   const openOverlay = useOpenOverlay();
   const deletion = useCaseDeletion(courtCase);
+  const editItems = useCaseEditMenuItems(courtCase);
   const leaveShareItem = useLeaveShareItem(courtCase);
   const isOwner = courtCase.role === 'owner';
 
   const items = [
     { label: 'Case details', icon: Info, onPress: () => navigation.navigate('CaseFields', { caseId: courtCase.id }) },
+    ...editItems,
     isOwner && { label: 'Delete case', icon: Trash, isDestructive: true, onPress: deletion.mutate },
     !isOwner && leaveShareItem,
   ];

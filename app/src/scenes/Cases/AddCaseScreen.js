@@ -48,6 +48,9 @@ const AddCaseScreen = ({ navigation, route }) => {
         <CnrField value={cnr} error={lookup.status === 'notFound' ? 'No case found for this CNR' : undefined} onChange={setCnr} />
         <ErrorBanner error={saveCase.error} />
         <CnrLookupResult lookup={lookup} onOpenPortal={openPortal} />
+        {['incomplete', 'notFound'].includes(lookup.status) && (
+          <Button label="Add a case without a CNR" variant="text" onPress={() => navigation.replace('AddManualCase')} />
+        )}
       </ScrollBody>
       <ScreenFooter>
         <Button fill label="Cancel" variant="soft" onPress={navigation.goBack} />

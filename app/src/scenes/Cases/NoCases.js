@@ -33,6 +33,7 @@ const NoCases = ({ role }) => {
       message="Add a case by its CNR and its hearings, orders and next date come with it."
       refreshControl={refreshControl}>
       <Button label="Add case by CNR" icon={Plus} onPress={() => navigation.navigate('AddCase')} />
+      <Button label="Add a case without a CNR" variant="text" onPress={() => navigation.navigate('AddManualCase')} />
     </EmptyState>
   );
 };
