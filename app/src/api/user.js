@@ -9,3 +9,5 @@ export const fetchUser = (api) => api.get('/me').then(getResponseBody);
 export const putUser = (api, fields) => api.put('/me', fields).then(getResponseBody);
 
 export const postAutoSmsRequest = (api) => api.post('/me/auto-sms-request');
+
+export const deleteUser = (api) => api.delete('/me');

@@ -4,10 +4,14 @@ import { useTheme } from 'styled-components/native';
 import OverlayHost from '../components/OverlayHost';
 import CaseDetailScreen from '../scenes/CaseDetail/CaseDetailScreen';
 import CaseFieldsScreen from '../scenes/CaseDetail/CaseFieldsScreen';
+import AddManualCaseScreen from '../scenes/CaseEdit/AddManualCaseScreen';
+import EditCaseScreen from '../scenes/CaseEdit/EditCaseScreen';
+import LinkCnrScreen from '../scenes/CaseEdit/LinkCnrScreen';
 import AddCaseScreen from '../scenes/Cases/AddCaseScreen';
 import CourtCauseListScreen from '../scenes/CauseLists/CourtCauseListScreen';
 import CourtPickerScreen from '../scenes/CauseLists/CourtPickerScreen';
 import PersonalCauseListScreen from '../scenes/CauseLists/PersonalCauseListScreen';
+import ClientEditScreen from '../scenes/Clients/ClientEditScreen';
 import ExportScreen from '../scenes/Export/ExportScreen';
 import HearingNoteScreen from '../scenes/Hearings/HearingNoteScreen';
 import PortalBusinessScreen from '../scenes/Portal/PortalBusinessScreen';
@@ -15,6 +19,9 @@ import PortalCauseListScreen from '../scenes/Portal/PortalCauseListScreen';
 import PortalDateCheckScreen from '../scenes/Portal/PortalDateCheckScreen';
 import PortalPreviewScreen from '../scenes/Portal/PortalPreviewScreen';
 import PortalRefreshScreen from '../scenes/Portal/PortalRefreshScreen';
+import DeleteAccountScreen from '../scenes/Settings/DeleteAccountScreen';
+import PasskeysScreen from '../scenes/Settings/PasskeysScreen';
+import SyncScreen from '../scenes/Settings/SyncScreen';
 import HomeTabs from './HomeTabs';
 
 const RootStack = createStackNavigator();
@@ -54,6 +61,13 @@ const RootNavigator = () => {
           <RootStack.Screen name="PortalDateCheck" component={PortalDateCheckScreen} />
           <RootStack.Screen name="PortalPreview" component={PortalPreviewScreen} />
           <RootStack.Screen name="PortalRefresh" component={PortalRefreshScreen} />
+          <RootStack.Screen name="AddManualCase" component={AddManualCaseScreen} />
+          <RootStack.Screen name="EditCase" component={EditCaseScreen} />
+          <RootStack.Screen name="LinkCnr" component={LinkCnrScreen} />
+          <RootStack.Screen name="ClientEdit" component={ClientEditScreen} />
+          <RootStack.Screen name="Passkeys" component={PasskeysScreen} />
+          <RootStack.Screen name="Sync" component={SyncScreen} />
+          <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
         </RootStack.Navigator>
       </OverlayHost>
     </NavigationContainer>

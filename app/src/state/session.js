@@ -1,5 +1,6 @@
 import { atom, useAtomValue, useStore } from 'jotai';
 import { useCallback, useMemo } from 'react';
+import { deleteUser } from '../api/user';
 import { getUser } from '../database/user';
 import { closeAccount, openAccount, updateUser } from '../services/account';
 import { startReminders } from '../services/reminders';
@@ -24,6 +25,7 @@ const accountAtom = atom(null);
 const userAtom = atom(null);
 // The functions that remove the listeners of the signed-in account.
 const unsubscribersAtom = atom([]);
+const isDeletingAccountAtom = atom(false);
 const isRestoringAtom = atom(false);
 
 const setStatus = (store, status, details) => store.set(sessionAtom, { ...INITIAL_SESSION, status, ...details });
@@ -42,7 +44,7 @@ const reloadUser = async (store, { database }) => {
 
 const expireAccount = async (store, account) => {
   // Parallel requests each get a 401, and a late one can arrive after the next sign-in.
-  if (!isAccountActive(store, account)) return;
+  if (!isAccountActive(store, account) || store.get(isDeletingAccountAtom)) return;
   const expiredEmail = store.get(userAtom).email;
   removeListeners(store);
   setStatus(store, 'signedOut', { expiredEmail });
@@ -101,6 +103,17 @@ const signOut = async (store) => {
   revokeSignedOutTokens(account.device).catch(console.warn);
 };
 
+const deleteAccount = async (store) => {
+  // The token ends before the response arrives. A 401 in between would close the account and leave its data on the phone.
+  store.set(isDeletingAccountAtom, true);
+  try {
+    await deleteUser(store.get(accountAtom).api);
+    await signOut(store);
+  } finally {
+    store.set(isDeletingAccountAtom, false);
+  }
+};
+
 /** Returns `{status: 'loading' | 'signedOut' | 'signedIn' | 'failed', error, expiredEmail}`. `expiredEmail` is set after a 401. */
 export const useSession = () => useAtomValue(sessionAtom);
 
@@ -114,6 +127,7 @@ export const useSessionActions = () => {
       verifyCode: async (email, code) => startSession(store, device, await verifySignInCode(device, email, code)),
       startSession: (session) => startSession(store, device, session),
       signOut: () => signOut(store),
+      deleteAccount: () => deleteAccount(store),
     }),
     [store, device]
   );

@@ -11,6 +11,7 @@ import Stack from '../../components/Stack';
 import { useSessionActions } from '../../state/session';
 import { useFormAction } from '../../state/useAction';
 import { EMAIL_SCHEMA } from '../../utils/emailSchema';
+import PasskeySignIn from './PasskeySignIn';
 
 const FORM_SCHEMA = object({ email: EMAIL_SCHEMA.required('Enter your email address.') });
 
@@ -47,6 +48,7 @@ const EmailForm = ({ initialEmail, hasSessionExpired, onCodeSent }) => {
       />
       <ErrorBanner error={sendCode.error} onRetry={submitForm} />
       <Button label="Email me a code" isBusy={sendCode.isPending} onPress={submitForm} />
+      <PasskeySignIn />
     </Stack>
   );
 };

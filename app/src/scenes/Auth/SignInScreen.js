@@ -33,7 +33,8 @@ const SignInScreen = () => {
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
-        onLayout={revealForm}>
+        onLayout={revealForm}
+        onContentSizeChange={revealForm}>
         <Introduction>
           <BrandMark size={72} />
           <AppText variant="display" color="onHeader" role="heading">

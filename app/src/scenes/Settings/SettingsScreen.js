@@ -8,9 +8,12 @@ import TabHeader from '../../components/TabHeader';
 import { useDevice } from '../../state/device';
 import AutoSmsRow from './AutoSmsRow';
 import CalendarSyncRow from './CalendarSyncRow';
+import DeleteAccountRow from './DeleteAccountRow';
 import DigestTimeRow from './DigestTimeRow';
+import PasskeysRow from './PasskeysRow';
 import ProfileRow from './ProfileRow';
 import SignOutRow from './SignOutRow';
+import SyncRow from './SyncRow';
 
 const SettingsScreen = () => {
   const { config } = useDevice();
@@ -24,9 +27,15 @@ const SettingsScreen = () => {
           <CalendarSyncRow />
           <AutoSmsRow />
         </RowGroup>
+        <SectionHeading title="Account" />
+        <RowGroup>
+          <PasskeysRow />
+          <SyncRow />
+        </RowGroup>
         <ExitGroup>
           <RowGroup>
             <SignOutRow />
+            <DeleteAccountRow />
           </RowGroup>
           <AppText variant="small" color="textMuted" align="center">
             Peshi {config.appVersion}
