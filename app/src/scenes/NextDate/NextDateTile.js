@@ -29,7 +29,8 @@ const Frame = styled.View`
   align-self: stretch;
   align-items: center;
   justify-content: center;
-  min-width: 56px;
+  min-width: 60px;
+  margin-left: -8px;
   padding-right: 8px;
 `;
 

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import Card from '../../components/Card';
+import { useToday } from '../../state/useToday';
+import NextDateRow from '../NextDate/NextDateRow';
+import ListedCaseSummary from './ListedCaseSummary';
+import { getDateAfterHearing } from './listing';
+
+const AgendaRow = ({ courtCase, date }) => {
+  const navigation = useNavigation();
+  const today = useToday();
+  const card = (
+    <Card onPress={() => navigation.navigate('CaseDetail', { caseId: courtCase.id })}>
+      <ListedCaseSummary courtCase={courtCase} date={date} />
+    </Card>
+  );
+
+  if (courtCase.status === 'disposed') return card;
+  return (
+    <NextDateRow courtCase={courtCase} nextDate={getDateAfterHearing(courtCase, date, today)}>
+      {card}
+    </NextDateRow>
+  );
+};
+
+export default memo(AgendaRow);

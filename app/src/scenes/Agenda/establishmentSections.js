@@ -1,0 +1,14 @@
+import { formatCount } from '../../utils/text';
+
+const NO_ESTABLISHMENT_HEADING = 'Other courts';
+
+/** Returns `cases` as CardList items, with a heading before each establishment. Cases without one come last. */
+export const groupByEstablishment = (cases) => {
+  const casesByHeading = new Map();
+  const orderedCases = [...cases.filter(({ establishment }) => establishment), ...cases.filter(({ establishment }) => !establishment)];
+  for (const courtCase of orderedCases) {
+    const heading = courtCase.establishment || NO_ESTABLISHMENT_HEADING;
+    casesByHeading.set(heading, [...(casesByHeading.get(heading) ?? []), courtCase]);
+  }
+  return [...casesByHeading].flatMap(([heading, group]) => [{ heading, detail: formatCount(group.length, 'case') }, ...group]);
+};
