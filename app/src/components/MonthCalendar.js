@@ -8,7 +8,7 @@ import Stack from './Stack';
 
 const MONDAY_INDEX = 1;
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
-// The calendar swipes through its own header, so that stays mounted. The parent draws the month's name and the arrows.
+// A swipe reaches the arrow callbacks through the calendar's own header, so that stays mounted. The parent draws the month's name and the arrows.
 const HIDDEN_HEADER_STYLE = { display: 'none' };
 const CALENDAR_THEME = {
   weekVerticalMargin: 0,
@@ -24,11 +24,6 @@ const MonthCalendar = ({ month, selectedDate, minDate = '', surface = 'body', on
   const { data: caseCounts } = useDatabaseQuery(countCasesByDay, range, ['cases']);
   const getDayProps = (date) => ({ surface, caseCount: caseCounts?.[date], isSelected: date === selectedDate, disabled: date < minDate });
 
-  const handleMonthChange = ({ dateString }) => {
-    if (dateString < range.from) onPage(-1);
-    if (dateString > range.to) onPage(1);
-  };
-
   return (
     <Stack gap={4}>
       <Stack horizontal aria-hidden>
@@ -41,6 +36,7 @@ const MonthCalendar = ({ month, selectedDate, minDate = '', surface = 'body', on
         ))}
       </Stack>
       <Calendar
+        key={range.from}
         initialDate={range.from}
         firstDay={MONDAY_INDEX}
         markedDates={Object.fromEntries(listDates(range).map((date) => [date, getDayProps(date)]))}
@@ -52,7 +48,8 @@ const MonthCalendar = ({ month, selectedDate, minDate = '', surface = 'body', on
         hideExtraDays
         enableSwipeMonths
         onDayPress={({ dateString }) => onSelect(dateString)}
-        onMonthChange={handleMonthChange}
+        onPressArrowLeft={() => onPage(-1)}
+        onPressArrowRight={() => onPage(1)}
       />
     </Stack>
   );
