@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useTheme } from 'styled-components/native';
 import OverlayHost from '../components/OverlayHost';
+import MoveDayScreen from '../scenes/Agenda/MoveDayScreen';
 import CaseDetailScreen from '../scenes/CaseDetail/CaseDetailScreen';
 import CaseFieldsScreen from '../scenes/CaseDetail/CaseFieldsScreen';
 import AddManualCaseScreen from '../scenes/CaseEdit/AddManualCaseScreen';
@@ -68,6 +69,7 @@ const RootNavigator = () => {
           <RootStack.Screen name="Passkeys" component={PasskeysScreen} />
           <RootStack.Screen name="Sync" component={SyncScreen} />
           <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <RootStack.Screen name="MoveDay" component={MoveDayScreen} />
         </RootStack.Navigator>
       </OverlayHost>
     </NavigationContainer>

@@ -5,15 +5,20 @@ import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import Stack from '../../components/Stack';
 import { useToday } from '../../state/useToday';
+import { getUpcomingDate } from '../../utils/effectiveNextHearing';
+import DateConflictPrompt from '../NextDate/DateConflictPrompt';
+import EnterNextDateButton from '../NextDate/EnterNextDateButton';
 import NotifyClientButton from '../Notify/NotifyClientButton';
 import { describeDateSource, describeNextDate } from './nextDateSummary';
 import UnfetchedCaseActions from './UnfetchedCaseActions';
 
-const renderActions = (courtCase) => {
+const renderActions = (courtCase, today) => {
   if (courtCase.role === 'advocate') return <Banner icon={Eye} tone="primary" title="Read-only." message={`Shared by ${courtCase.ownerName}`} />;
   if (!courtCase.isFetched) return <UnfetchedCaseActions courtCase={courtCase} />;
+  if (courtCase.nextDateSource === 'conflict' && getUpcomingDate(courtCase, today)) return <DateConflictPrompt courtCase={courtCase} />;
   return (
     <Stack horizontal gap={8}>
+      {courtCase.status === 'pending' && <EnterNextDateButton courtCase={courtCase} />}
       <NotifyClientButton courtCase={courtCase} />
     </Stack>
   );
@@ -50,7 +55,7 @@ const NextDateCard = ({ courtCase, hadBadge }) => {
           </AppText>
         )}
       </Stack>
-      {renderActions(courtCase)}
+      {renderActions(courtCase, today)}
     </Surface>
   );
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import styled from 'styled-components/native';
 import AddButton from '../../components/AddButton';
 import ErrorState from '../../components/ErrorState';
@@ -22,7 +22,7 @@ const ROLE_OPTIONS = [
   { value: 'advocate', label: 'Shared' },
 ];
 
-const CaseListScreen = ({ navigation }) => {
+const CaseListScreen = ({ navigation, route }) => {
   const today = useToday();
   const [role, setRole] = useState('owner');
   const [filter, setFilter] = useState('pending');
@@ -30,6 +30,14 @@ const CaseListScreen = ({ navigation }) => {
   const [field, setField] = useState('all');
   const { data: counts, error, refetch } = useDatabaseQuery(countCases, { role, today }, ['cases']);
   const hasNoCases = counts?.pending === 0 && counts.disposed === 0;
+
+  // A link to a filter of the user's own cases replaces whatever the list was showing.
+  useEffect(() => {
+    if (!route.params?.filter) return;
+    setRole('owner');
+    setFilter(route.params.filter);
+    setQuery('');
+  }, [route.params]);
 
   const header = (
     <TabHeader

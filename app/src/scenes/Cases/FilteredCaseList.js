@@ -12,6 +12,7 @@ import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { usePagedLimit } from '../../state/usePagedLimit';
 import { useToday } from '../../state/useToday';
 import DateCheckBanner from '../Portal/DateCheckBanner';
+import NextDateRow from '../NextDate/NextDateRow';
 import CaseRow from './CaseRow';
 import { insertSectionHeadings } from './caseSections';
 
@@ -22,6 +23,8 @@ const EMPTY_STATES = {
 };
 
 const renderRow = (courtCase) => <CaseRow courtCase={courtCase} />;
+
+const renderAwaitedRow = (courtCase) => <NextDateRow courtCase={courtCase}>{renderRow(courtCase)}</NextDateRow>;
 
 const FilteredCaseList = ({ role, filter, counts }) => {
   const today = useToday();
@@ -36,7 +39,7 @@ const FilteredCaseList = ({ role, filter, counts }) => {
     <CardList
       testID="case-list"
       items={insertSectionHeadings(cases, counts, today)}
-      renderRow={renderRow}
+      renderRow={role === 'owner' && filter === 'awaited' ? renderAwaitedRow : renderRow}
       ListHeaderComponent={role === 'owner' && filter === 'awaited' ? <DateCheckBanner /> : null}
       scrollResetKey={`${role} ${filter}`}
       bottomPadding={ADD_BUTTON_CLEARANCE}
