@@ -15,7 +15,7 @@ const getItemKey = (item) => item.id ?? item.heading;
  * A virtualised list of cards. An item is a record with an `id`, drawn by `renderRow(record)`, or a section's `{ heading, detail }`.
  * The list returns to its top when `scrollResetKey` changes.
  */
-const CardList = ({ items, renderRow, scrollResetKey, bottomPadding = GUTTER, ...flashListProps }) => {
+const CardList = ({ items, renderRow, scrollResetKey, topPadding = 0, bottomPadding = GUTTER, ...flashListProps }) => {
   const listRef = useRef(null);
   const bottomInset = useBottomInset();
 
@@ -34,7 +34,7 @@ const CardList = ({ items, renderRow, scrollResetKey, bottomPadding = GUTTER, ..
       getItemType={getItemType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottomPadding + bottomInset }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: topPadding, paddingBottom: bottomPadding + bottomInset }}
       {...flashListProps}
     />
   );

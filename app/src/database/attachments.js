@@ -1,3 +1,4 @@
+import { resolveCaseId } from './cases';
 import { listLocalFiles } from './localFiles';
 
 export const ATTACHMENT_TABLES = ['cases', 'local_files', 'deleted_attachments'];
@@ -26,6 +27,11 @@ export const listCaseAttachments = (database, { caseId }) =>
     for (const { id } of await tx.query('SELECT id FROM deleted_attachments')) attachmentsById.delete(id);
     return [...attachmentsById.values()].reverse();
   });
+
+export const findAttachment = async (database, { caseId, attachmentId }) => {
+  const attachments = await listCaseAttachments(database, { caseId: await resolveCaseId(database, caseId) });
+  return attachments.find(({ id }) => id === attachmentId) ?? null;
+};
 
 /** The tombstone is permanent, because a cancelled upload can still complete, and a restore of the server can bring an attachment back. */
 export const saveAttachmentTombstone = (tx, attachmentId) => tx.query('INSERT OR IGNORE INTO deleted_attachments (id) VALUES (?)', [attachmentId]);

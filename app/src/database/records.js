@@ -1,18 +1,19 @@
 import { NO_LIMIT, parseListRow } from './caseList';
 
+export const JUDGMENT_TABLES = ['cases', 'local_files'];
 const DEFAULT_SUGGESTION_LIMIT = 5;
 
 const parseRecord = (row) => ({ ...JSON.parse(row.data), caseId: row.case_id });
 
-/** Returns the judgments of all cases, newest first, each with the list row of its case as `courtCase`. */
-export const listJudgments = async (database, { kind = null, limit = NO_LIMIT }) => {
+/** Returns the judgments of one case or of all, newest first, each with `isOnPhone` and with the list row of its case as `courtCase`. */
+export const listJudgments = async (database, { kind = null, caseId = null, limit = NO_LIMIT }) => {
   const rows = await database.query(
-    `SELECT case_id, data, header FROM judgments JOIN cases ON id = case_id
-    WHERE ?1 IS NULL OR data ->> 'kind' = ?1
-    ORDER BY data ->> 'date' DESC, case_id LIMIT ?2`,
-    [kind, limit]
+    `SELECT case_id, data, header, data ->> 'id' IN (SELECT id FROM local_files) AS is_on_phone FROM judgments JOIN cases ON id = case_id
+    WHERE (?1 IS NULL OR data ->> 'kind' = ?1) AND (?2 IS NULL OR case_id = ?2)
+    ORDER BY data ->> 'date' DESC, case_id, data ->> 'sourceRef' LIMIT ?3`,
+    [kind, caseId, limit]
   );
-  return rows.map((row) => ({ ...parseRecord(row), courtCase: parseListRow(row) }));
+  return rows.map((row) => ({ ...parseRecord(row), isOnPhone: row.is_on_phone === 1, courtCase: parseListRow(row) }));
 };
 
 /** Returns the clients of cases other than `caseId` whose name contains `name`: the latest record of each name and mobile. */

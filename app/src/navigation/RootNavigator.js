@@ -14,7 +14,9 @@ import CourtPickerScreen from '../scenes/CauseLists/CourtPickerScreen';
 import PersonalCauseListScreen from '../scenes/CauseLists/PersonalCauseListScreen';
 import ClientEditScreen from '../scenes/Clients/ClientEditScreen';
 import ExportScreen from '../scenes/Export/ExportScreen';
+import AttachmentScreen from '../scenes/Files/AttachmentScreen';
 import HearingNoteScreen from '../scenes/Hearings/HearingNoteScreen';
+import JudgmentPdfScreen from '../scenes/Judgments/JudgmentPdfScreen';
 import PortalBusinessScreen from '../scenes/Portal/PortalBusinessScreen';
 import PortalCauseListScreen from '../scenes/Portal/PortalCauseListScreen';
 import PortalDateCheckScreen from '../scenes/Portal/PortalDateCheckScreen';
@@ -52,6 +54,8 @@ const RootNavigator = () => {
           <RootStack.Screen name="AddCase" component={AddCaseScreen} />
           <RootStack.Screen name="CaseDetail" component={CaseDetailScreen} />
           <RootStack.Screen name="CaseFields" component={CaseFieldsScreen} />
+          <RootStack.Screen name="Attachment" component={AttachmentScreen} />
+          <RootStack.Screen name="JudgmentPdf" component={JudgmentPdfScreen} />
           <RootStack.Screen name="PersonalCauseList" component={PersonalCauseListScreen} />
           <RootStack.Screen name="CourtPicker" component={CourtPickerScreen} />
           <RootStack.Screen name="CourtCauseList" component={CourtCauseListScreen} />

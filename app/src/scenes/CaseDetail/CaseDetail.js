@@ -2,7 +2,9 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import { useState } from 'react';
 import Screen from '../../components/Screen';
 import ClientsTab from '../Clients/ClientsTab';
+import FilesTab from '../Files/FilesTab';
 import HearingsTab from '../Hearings/HearingsTab';
+import JudgmentsTab from '../Judgments/JudgmentsTab';
 import ShareTab from '../Sharing/ShareTab';
 import CaseHeader from './CaseHeader';
 import CaseTabBar from './CaseTabBar';
@@ -28,7 +30,9 @@ const CaseDetail = ({ courtCase }) => {
         screenOptions={{ lazy: true }}
         screenListeners={({ route }) => ({ focus: () => setTabName(route.name) })}>
         <CaseTabs.Screen name="Hearings">{() => <HearingsTab courtCase={courtCase} onScrolledChange={setIsHistoryScrolled} />}</CaseTabs.Screen>
+        <CaseTabs.Screen name="Judgments">{() => <JudgmentsTab courtCase={courtCase} />}</CaseTabs.Screen>
         {courtCase.role === 'owner' && <CaseTabs.Screen name="Clients">{() => <ClientsTab courtCase={courtCase} />}</CaseTabs.Screen>}
+        <CaseTabs.Screen name="Files">{() => <FilesTab courtCase={courtCase} />}</CaseTabs.Screen>
         {courtCase.role === 'owner' && <CaseTabs.Screen name="Share">{() => <ShareTab courtCase={courtCase} />}</CaseTabs.Screen>}
       </CaseTabs.Navigator>
     </Screen>

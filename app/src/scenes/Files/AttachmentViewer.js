@@ -1,0 +1,44 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import { loadAttachment } from '../../services/attachments';
+import { useAccount } from '../../state/session';
+import { useToast } from '../../state/toast';
+import { useLocalFile } from '../../state/useLocalFile';
+import { formatFileSize } from '../../utils/fileSize';
+import { isImageMime, PDF_MIME } from '../../utils/fileTypes';
+import DownloadState from './DownloadState';
+import FileFrame from './FileFrame';
+import ImageViewer from './ImageViewer';
+import PdfReader from './PdfReader';
+
+const AttachmentViewer = ({ attachment }) => {
+  const { id, name, mime, sizeBytes } = attachment;
+  const account = useAccount();
+  const showToast = useToast();
+  const file = useLocalFile(id, (transferOptions) => loadAttachment(account, attachment, transferOptions));
+
+  const openInAnotherApp = () =>
+    account.device.files.open(file.path, mime).catch(() => showToast('No app on this phone opens this kind of file.', { isError: true }));
+
+  const fallback = (
+    <EmptyState icon={ExternalLink} title="Peshi can’t show this file" message="It is on this phone, so another app can open it.">
+      <Button label="Open in another app" onPress={openInAnotherApp} />
+    </EmptyState>
+  );
+
+  const renderContent = () => {
+    if (!file.path) return <DownloadState file={file} />;
+    if (mime === PDF_MIME) return <PdfReader path={file.path} fallback={fallback} />;
+    if (isImageMime(mime)) return <ImageViewer path={file.path} name={name} fallback={fallback} />;
+    return fallback;
+  };
+
+  return (
+    <FileFrame title={name} subtitle={formatFileSize(sizeBytes)} path={file.path} mime={mime}>
+      {renderContent()}
+    </FileFrame>
+  );
+};
+
+export default AttachmentViewer;

@@ -1,0 +1,17 @@
+import Share2 from 'lucide-react-native/icons/share-2';
+import CompactHeader from '../../components/CompactHeader';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import { useDevice } from '../../state/device';
+import { useAction } from '../../state/useAction';
+
+/** The screen around one file. Share is disabled until the file has a `path` on the phone. */
+const FileFrame = ({ title, subtitle, path, mime, children }) => {
+  const { shareSheet } = useDevice();
+  const share = useAction(() => shareSheet.shareFile({ path, mime }));
+  const shareButton = <IconButton icon={Share2} label="Share" disabled={!path} onPress={share.mutate} />;
+
+  return <Screen header={<CompactHeader title={title} subtitle={subtitle} actions={shareButton} />}>{children}</Screen>;
+};
+
+export default FileFrame;
