@@ -20,6 +20,7 @@ import JudgmentPdfScreen from '../scenes/Judgments/JudgmentPdfScreen';
 import PortalBusinessScreen from '../scenes/Portal/PortalBusinessScreen';
 import PortalCauseListScreen from '../scenes/Portal/PortalCauseListScreen';
 import PortalDateCheckScreen from '../scenes/Portal/PortalDateCheckScreen';
+import PortalJudgmentScreen from '../scenes/Portal/PortalJudgmentScreen';
 import PortalPreviewScreen from '../scenes/Portal/PortalPreviewScreen';
 import PortalRefreshScreen from '../scenes/Portal/PortalRefreshScreen';
 import DeleteAccountScreen from '../scenes/Settings/DeleteAccountScreen';
@@ -64,6 +65,7 @@ const RootNavigator = () => {
           <RootStack.Screen name="PortalBusiness" component={PortalBusinessScreen} />
           <RootStack.Screen name="PortalCauseList" component={PortalCauseListScreen} />
           <RootStack.Screen name="PortalDateCheck" component={PortalDateCheckScreen} />
+          <RootStack.Screen name="PortalJudgment" component={PortalJudgmentScreen} />
           <RootStack.Screen name="PortalPreview" component={PortalPreviewScreen} />
           <RootStack.Screen name="PortalRefresh" component={PortalRefreshScreen} />
           <RootStack.Screen name="AddManualCase" component={AddManualCaseScreen} />
