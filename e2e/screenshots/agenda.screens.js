@@ -44,6 +44,8 @@ test('diary, next date and move a day', async ({ page, phone }) => {
   await captureScreen(page, 'hearings-read-only');
   await pressButton(phone, 'Back');
   await setOffline(page, true);
+  await getAgendaList(phone).hover();
+  await page.mouse.wheel(0, 1000);
   await captureScreen(page, 'diary-offline');
   await phone.getByRole('button', { name: /waiting for a next date/ }).click();
   await captureScreen(page, 'diary-date-awaited');
@@ -87,8 +89,6 @@ test('hearing notes', async ({ page, phone, advocate }) => {
   }
   await openApp(page, advocate);
   await openCase(phone, 'O.S. 448/2022');
-  await captureScreen(page, 'hearings-long-business');
-  await phone.getByRole('button', { name: 'Dismiss' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'hearings-note-conflict');
 
   await phone.getByRole('button', { name: /^Edit note/ }).click();

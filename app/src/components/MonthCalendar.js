@@ -12,8 +12,8 @@ const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 const HIDDEN_HEADER_STYLE = { display: 'none' };
 const CALENDAR_THEME = {
   weekVerticalMargin: 0,
-  // Every month takes the height of six weeks, so that the arrows stay still while the user pages.
-  'stylesheet.calendar.main': { container: {}, monthView: { minHeight: 6 * 44, justifyContent: 'space-around' } },
+  // A short month is nearly as high as one of six weeks, so that a sheet's arrows stay under the thumb while the user pages.
+  'stylesheet.calendar.main': { container: {}, monthView: { minHeight: 244, justifyContent: 'space-around' } },
 };
 
 const CalendarDay = ({ date, marking, onPress }) => <DayCell date={date.dateString} {...marking} onPress={() => onPress(date)} />;

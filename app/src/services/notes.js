@@ -56,8 +56,6 @@ export const mergeNoteConflict = (account, { caseId, hearingDate }) =>
     note.conflictText ? { text: joinNoteVersions(note), dismissedConflictText: note.conflictText } : null
   );
 
-export const discardNoteDraft = ({ database }, noteKey) => deleteNoteDraft(database, noteKey);
-
 /** Stores the draft `{caseId, hearingDate, text, baseText}`, or deletes it when its text is unchanged. */
 export const saveNoteDraft = ({ database }, draft) =>
   draft.text.trim() === draft.baseText.trim() ? deleteNoteDraft(database, draft) : upsertNoteDraft(database, draft);

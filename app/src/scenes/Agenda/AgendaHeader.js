@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
@@ -16,11 +17,16 @@ import { addDays, addMonths, formatDate, isSameYear } from '../../utils/dates';
 import AgendaMenuButton from './AgendaMenuButton';
 import WeekStrip from './WeekStrip';
 
+// On a narrower screen, "September" does not fit beside the four buttons.
+const FULL_MONTH_NAME_MIN_WIDTH = 380;
+
 /** The week of `date`, which opens to its month. */
 const AgendaHeader = ({ date, onSelectDate }) => {
   const navigation = useNavigation();
   const today = useToday();
   const [isMonthOpen, setIsMonthOpen] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const hasFullMonthName = isSameYear(date, today) && width / fontScale >= FULL_MONTH_NAME_MIN_WIDTH;
   const periodName = isMonthOpen ? 'month' : 'week';
 
   const pagePeriod = (periodCount) => onSelectDate(isMonthOpen ? addMonths(date, periodCount) : addDays(date, 7 * periodCount));
@@ -34,7 +40,7 @@ const AgendaHeader = ({ date, onSelectDate }) => {
       <TitleLine>
         <MonthToggle aria-label={formatDate(date, 'MMMM YYYY')} aria-expanded={isMonthOpen} onPress={() => setIsMonthOpen(!isMonthOpen)}>
           <MonthName variant="title" color="onHeader" numberOfLines={1} adjustsFontSizeToFit>
-            {formatDate(date, isSameYear(date, today) ? 'MMMM' : 'MMM YYYY')}
+            {formatDate(date, hasFullMonthName ? 'MMMM' : 'MMM YYYY')}
           </MonthName>
           <AppIcon icon={isMonthOpen ? ChevronUp : ChevronDown} color="onHeader" />
         </MonthToggle>

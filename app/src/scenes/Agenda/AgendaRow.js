@@ -6,12 +6,14 @@ import NextDateRow from '../NextDate/NextDateRow';
 import ListedCaseSummary from './ListedCaseSummary';
 import { getDateAfterHearing } from './listing';
 
-const AgendaRow = ({ courtCase, date }) => {
+/** A case on the diary day `date`. The children are further lines of its card. */
+const AgendaRow = ({ courtCase, date, children }) => {
   const navigation = useNavigation();
   const today = useToday();
   const card = (
     <Card onPress={() => navigation.navigate('CaseDetail', { caseId: courtCase.id })}>
       <ListedCaseSummary courtCase={courtCase} date={date} />
+      {children}
     </Card>
   );
 

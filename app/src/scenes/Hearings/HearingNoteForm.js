@@ -59,7 +59,7 @@ const HearingNoteForm = ({ courtCase, hearingDate, drafts }) => {
     leaveScreen('Note deleted.');
   });
   const submitForm = handleSubmit((values) => saving.mutate(values));
-  const allowLeaving = useUnsavedChangesPrompt({ hasChanges, onSave: submitForm, onDiscard: draft.discardDraft });
+  const allowLeaving = useUnsavedChangesPrompt({ hasChanges, onSave: submitForm, onDiscard: () => draft.storeText(draft.initial.baseText) });
 
   const header = (
     <CompactHeader

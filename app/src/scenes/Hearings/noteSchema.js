@@ -13,6 +13,6 @@ export const formatNoteCounter = (text) => `${formatNumber(countCharacters(text)
 
 export const NOTE_TEXT_SCHEMA = string().test(
   'max-length',
-  ({ value }) => `Too long. Remove ${formatCount(countCharacters(value) - MAX_NOTE_LENGTH, 'character')} to save.`,
+  ({ value }) => `Remove ${formatCount(countCharacters(value) - MAX_NOTE_LENGTH, 'character')} to save.`,
   (text) => countCharacters(text) <= MAX_NOTE_LENGTH
 );

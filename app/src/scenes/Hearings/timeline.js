@@ -1,16 +1,14 @@
 import { getActiveAdjournment } from '../../utils/adjournmentTarget';
 import { getLatestAdjournment, getListedDates } from '../../utils/effectiveNextHearing';
+import { getListedPurpose } from '../../utils/listedPurpose';
 
 const findOnDate = (records, date) => records.find((record) => record.hearingDate === date);
 
 const listDistinctValues = (rows, fieldName) => [...new Set(rows.map((row) => row[fieldName]))].filter(Boolean);
 
-/** Returns what the case was listed for on `date`. A court row's `purpose` describes the hearing after it. */
-const getListedFor = (courtCase, date, courtRows) => {
-  if (courtRows.length > 0) return courtCase.hearings.findLast((hearing) => hearing.date < date)?.purpose ?? '';
-  if (date === courtCase.effectiveNextHearing) return courtCase.nextPurpose;
-  if (date === courtCase.nextHearing) return courtCase.stage;
-  return [...courtCase.hearings, ...courtCase.adjournments].findLast((record) => record.nextDate === date)?.purpose ?? '';
+const describeUpcomingDate = ({ nextDateSource, nextHearing }, date) => {
+  if (nextDateSource !== 'conflict') return 'Next hearing.';
+  return date === nextHearing ? 'The eCourts date, to be confirmed.' : 'The entered date, to be confirmed.';
 };
 
 /** Explains an entry that has no business to show. */
@@ -18,10 +16,10 @@ const describeEntry = (courtCase, { date, today, courtRows, isListed }) => {
   if (courtRows.some((row) => row.business)) return '';
   if (courtRows.length > 0) return courtRows.every((row) => row.isBusinessFetched) ? 'No business recorded.' : 'Business not fetched yet.';
   if (date === courtCase.lastHearingDate) return 'Last hearing. Business not fetched yet.';
-  if (!isListed) return 'Not listed on this day.';
+  if (!isListed) return date < today ? 'No hearing recorded on this day.' : 'Not listed on this day.';
   if (date === today) return 'Listed today.';
-  if (date > today) return courtCase.nextDateSource === 'conflict' ? 'Next date, to be confirmed.' : 'Next hearing.';
-  return courtCase.cnr ? 'Not in the eCourts history.' : 'Listed on this day.';
+  if (date > today) return describeUpcomingDate(courtCase, date);
+  return courtCase.cnr ? 'No eCourts entry for this hearing.' : 'Listed on this day.';
 };
 
 /** Returns 'active' while the advocate's date is in use, then 'confirmed' or 'replaced' by the court's, or 'past' after a later adjournment. */
@@ -44,7 +42,7 @@ export const buildTimeline = (courtCase, { drafts, today }) => {
     return {
       date,
       isCourtRecord: courtRows.length > 0 || date === courtCase.lastHearingDate,
-      listedFor: getListedFor(courtCase, date, courtRows),
+      listedFor: getListedPurpose(courtCase, date),
       description: describeEntry(courtCase, { date, today, courtRows, isListed: listedDates.includes(date) }),
       businessTexts: listDistinctValues(courtRows, 'business'),
       judges: listDistinctValues(courtRows, 'judge'),

@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { discardNoteDraft, getNote, saveNoteDraft } from '../../services/notes';
+import { getNote, saveNoteDraft } from '../../services/notes';
 import { useAccount } from '../../state/session';
-import { useAction } from '../../state/useAction';
 
 const buildInitialDraft = ({ courtCase, hearingDate, drafts }) => {
   const { text } = getNote(courtCase, hearingDate);
@@ -19,9 +18,8 @@ export const useNoteDraft = ({ courtCase, hearingDate, drafts }) => {
   const [error, setError] = useState(null);
   // A queued case gets another id when the server already has its CNR.
   const initial = { ...openedDraft, caseId: courtCase.id };
-  const { mutate: discardDraft } = useAction(() => discardNoteDraft(account, initial));
 
   const storeText = (text) => saveNoteDraft(account, { ...initial, text }).then(() => setError(null), setError);
 
-  return { initial, error, storeText, discardDraft };
+  return { initial, error, storeText };
 };

@@ -33,7 +33,7 @@ const DateConflictPrompt = ({ courtCase }) => {
         icon={TriangleAlert}
         tone="accent"
         title="Which date is right?"
-        message={`eCourts shows ${courtDateText}. You entered ${advocateDateText}.`}
+        message={`\neCourts shows ${courtDateText}.\nYou entered ${advocateDateText}.`}
       />
       <Stack horizontal gap={8}>
         <Button fill size="compact" label="Use eCourts date" isBusy={acceptance.isPending} onPress={acceptance.mutate} />

@@ -18,6 +18,7 @@ import { useToday } from '../../state/useToday';
 import { formatCaseNumber } from '../../utils/caseText';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
+import { LINE_SCHEMA } from '../../utils/textSchemas';
 import NoteField from '../Hearings/NoteField';
 import { NOTE_TEXT_SCHEMA } from '../Hearings/noteSchema';
 import { useNoteDraft } from '../Hearings/useNoteDraft';
@@ -29,7 +30,7 @@ import { useAdjournmentRemoval } from './useAdjournmentRemoval';
 
 const NEXT_DATE_SCHEMA = object({
   nextDate: string().required('Choose the next date in the calendar.'),
-  purpose: string().trim().max(500, 'Use 500 characters or fewer.'),
+  purpose: LINE_SCHEMA,
   noteText: NOTE_TEXT_SCHEMA,
 });
 
@@ -68,7 +69,8 @@ const NextDateForm = ({ courtCase, drafts, onClose }) => {
     const choice = await openOverlay(Dialog, UNSAVED_CHANGES_DIALOG);
     if (choice === 'save') submitForm();
     if (choice === 'discard') {
-      draft.discardDraft();
+      // A draft from before the sheet opened is not among the changes that the user discards.
+      draft.storeText(draft.initial.text);
       onClose();
     }
   };

@@ -10,18 +10,16 @@ import { addMonths, formatDate, getMonthRange } from '../../utils/dates';
 /** A calendar for choosing a date from `minDate` on. It shows how many cases each day already has. */
 const NextDatePicker = ({ value, minDate, initialMonth, onChange }) => {
   const [month, setMonth] = useState(initialMonth);
-  const pageMonth = (monthCount) => setMonth(addMonths(month, monthCount));
+  const isFirstMonth = getMonthRange(month).from <= minDate;
+
+  const pageMonth = (monthCount) => {
+    if (monthCount > 0 || !isFirstMonth) setMonth(addMonths(month, monthCount));
+  };
 
   return (
     <Stack>
       <Stack horizontal>
-        <IconButton
-          icon={ChevronLeft}
-          color="text"
-          label="Previous month"
-          disabled={getMonthRange(month).from <= minDate}
-          onPress={() => pageMonth(-1)}
-        />
+        <IconButton icon={ChevronLeft} color="text" label="Previous month" disabled={isFirstMonth} onPress={() => pageMonth(-1)} />
         <Stack fill>
           <AppText variant="section" align="center" role="heading">
             {formatDate(month, 'MMMM YYYY')}

@@ -34,6 +34,7 @@ const PurposeField = ({ control }) => {
       </Stack>
       {isOther && (
         <TextField
+          ref={field.ref}
           label="Stage"
           placeholder="Such as Cross of PW1"
           value={field.value}
