@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import AppProviders from '../src/AppProviders';
 import ToastHost from '../src/components/ToastHost';
 import RootNavigator from '../src/navigation/RootNavigator';
@@ -17,3 +17,5 @@ export const renderApp = async ({ device = createFakeDevice(), ...options } = {}
   await screen.findByRole('heading', { name: 'Cases' });
   return result;
 };
+
+export const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));

@@ -11,8 +11,8 @@ import { listCases } from '../../database/caseList';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { usePagedLimit } from '../../state/usePagedLimit';
 import { useToday } from '../../state/useToday';
+import AwaitedCaseRow from '../Agenda/AwaitedCaseRow';
 import DateCheckBanner from '../Portal/DateCheckBanner';
-import NextDateRow from '../NextDate/NextDateRow';
 import CaseRow from './CaseRow';
 import { insertSectionHeadings } from './caseSections';
 
@@ -24,13 +24,14 @@ const EMPTY_STATES = {
 
 const renderRow = (courtCase) => <CaseRow courtCase={courtCase} />;
 
-const renderAwaitedRow = (courtCase) => <NextDateRow courtCase={courtCase}>{renderRow(courtCase)}</NextDateRow>;
+const renderAwaitedRow = (courtCase) => <AwaitedCaseRow courtCase={courtCase} />;
 
 const FilteredCaseList = ({ role, filter, counts }) => {
   const today = useToday();
   const refreshControl = usePullToRefresh();
   const { limit, loadMore } = usePagedLimit(filter);
   const { data: cases, error, refetch } = useDatabaseQuery(listCases, { role, filter, today, limit }, ['cases']);
+  const isOwnAwaitedList = role === 'owner' && filter === 'awaited';
 
   if (error) return <ErrorState title="Your cases couldn’t be read" error={error} onRetry={refetch} />;
   if (counts[filter] === 0) return <EmptyState {...EMPTY_STATES[filter]} refreshControl={refreshControl} />;
@@ -39,8 +40,8 @@ const FilteredCaseList = ({ role, filter, counts }) => {
     <CardList
       testID="case-list"
       items={insertSectionHeadings(cases, counts, today)}
-      renderRow={role === 'owner' && filter === 'awaited' ? renderAwaitedRow : renderRow}
-      ListHeaderComponent={role === 'owner' && filter === 'awaited' ? <DateCheckBanner /> : null}
+      renderRow={isOwnAwaitedList ? renderAwaitedRow : renderRow}
+      ListHeaderComponent={isOwnAwaitedList ? <DateCheckBanner /> : null}
       scrollResetKey={`${role} ${filter}`}
       bottomPadding={ADD_BUTTON_CLEARANCE}
       refreshControl={refreshControl}
