@@ -15,6 +15,8 @@
       <div id="app"></div>
       <div id="system-ui"></div>
     </main>
+    <!-- Outside the phone, so that a test that looks for text in the app does not find it in a notification. -->
+    <div id="notification-banner"></div>
     <div id="panel"></div>
     <input id="file-input" type="file" hidden />
     <script type="module" src="./main.js"></script>

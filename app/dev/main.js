@@ -25,6 +25,11 @@ renderInto(
   <Provider store={previewStore}>
     <StatusBar />
     <PermissionPrompt />
+  </Provider>
+);
+renderInto(
+  'notification-banner',
+  <Provider store={previewStore}>
     <NotificationBanner />
   </Provider>
 );

@@ -1,6 +1,5 @@
 import { useAtom } from 'jotai';
 import { useEffect } from 'react';
-import { createPortal } from 'react-dom';
 import markUrl from '../../assets/mark.svg';
 import { bannerNotificationAtom } from '../fakes/notifications';
 import { pressNotification } from '../fakes/pushGateway';
@@ -16,14 +15,12 @@ const NotificationBanner = () => {
   }, [message, setMessage]);
 
   if (!message) return null;
-  // The banner is outside the phone's element, so that a test that looks for text in the app does not find it here.
-  return createPortal(
+  return (
     <button key={message.key} className="notification-banner" data-testid="notification-banner" onClick={() => pressNotification(message)}>
       <img src={markUrl} alt="" />
       <strong>{message.title}</strong>
       <span>{message.body}</span>
-    </button>,
-    document.body
+    </button>
   );
 };
 

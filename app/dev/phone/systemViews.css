@@ -72,6 +72,10 @@
   }
 }
 
+#notification-banner {
+  display: contents;
+}
+
 .notification-banner {
   position: fixed;
   top: calc(anchor(--phone top) + 44px);
