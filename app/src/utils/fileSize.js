@@ -1,7 +1,7 @@
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
 const MAX_FILE_MEGABYTES = 25;
-const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
 
 class FileSizeError extends Error {
   constructor(sizeBytes) {

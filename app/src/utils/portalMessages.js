@@ -1,7 +1,7 @@
 import { array, boolean, object, string } from 'yup';
-import { MAX_ORDER_BYTES } from './portalScript';
+import { MAX_FILE_BYTES } from './fileSize';
 
-const MAX_BASE64_LENGTH = Math.ceil(MAX_ORDER_BYTES / 3) * 4;
+const MAX_BASE64_LENGTH = Math.ceil(MAX_FILE_BYTES / 3) * 4;
 const NON_BASE64_PATTERN = /[^A-Za-z0-9+/=]/;
 
 const MESSAGE_SCHEMAS = new Map([
@@ -17,7 +17,7 @@ const MESSAGE_SCHEMAS = new Map([
         .test((text) => !NON_BASE64_PATTERN.test(text)),
     }),
   ],
-  ['failure', object({ code: string().required().oneOf(['refused', 'order_not_uploaded', 'order_not_listed', 'order_too_large']) })],
+  ['failure', object({ code: string().required().oneOf(['refused', 'order_not_uploaded', 'order_without_link', 'order_too_large']) })],
 ]);
 
 /** Returns the message in `text`, or null when it is malformed: any script of the page can post one. */

@@ -1,3 +1,5 @@
+import { MAX_FILE_BYTES } from './fileSize';
+
 // The script is a string because Hermes keeps no function source. It runs in the portal's page, and never reads the CAPTCHA or its input.
 const SCRIPT_SOURCE = String.raw`(cnr, maxPdfBytes) => {
   // Android injects the script again when a link changes the URL's fragment.
@@ -7,17 +9,11 @@ const SCRIPT_SOURCE = String.raw`(cnr, maxPdfBytes) => {
   const listInCase = (selector) => [...(findElement('#history_cnr')?.querySelectorAll(selector) ?? [])];
   const readText = (element) => element.textContent.trim();
   const sendMessage = (type, fields) => window.ReactNativeWebView.postMessage(JSON.stringify({ type, ...fields }));
-  const reportRefusal = (text) => sendMessage('failure', { code: /not\s+uploaded/i.test(text) ? 'order_not_uploaded' : 'refused' });
+  const reportFailure = (code, pageText = '') => sendMessage('failure', { code: /not\s+uploaded/i.test(pageText) ? 'order_not_uploaded' : code });
 
   const observeContent = (selector, handleContent) => {
     const element = findElement(selector);
     if (element) new MutationObserver(() => element.innerHTML.trim() && handleContent(element)).observe(element, { childList: true });
-  };
-
-  // After a wrong CAPTCHA the portal leaves its form hidden and the CNR empty.
-  const restoreForm = () => {
-    if (!findElement('#cino') || readText(findElement('#history_cnr'))) return;
-    findElement('#main_back_cnr')?.click();
   };
 
   const prepareForm = (cnrInput) => {
@@ -46,9 +42,9 @@ const SCRIPT_SOURCE = String.raw`(cnr, maxPdfBytes) => {
 
   const readPdf = async (url) => {
     const blob = await (await fetch(url, { mode: 'same-origin' })).blob();
-    if (blob.size > maxPdfBytes) return sendMessage('failure', { code: 'order_too_large' });
+    if (blob.size > maxPdfBytes) return reportFailure('order_too_large');
     const text = await blob.text();
-    if (!text.includes('%PDF-')) return reportRefusal(text);
+    if (!text.includes('%PDF-')) return reportFailure('refused', text);
     const reader = new FileReader();
     reader.onload = () => sendMessage('order', { base64: reader.result.split(',').pop() });
     reader.readAsDataURL(blob);
@@ -57,8 +53,8 @@ const SCRIPT_SOURCE = String.raw`(cnr, maxPdfBytes) => {
   const openOrder = ({ kind, date, ordinal }) => {
     const row = listOrderRows(kind, date)[ordinal - 1];
     const link = row?.querySelector('a[onclick*="displayPdf("]');
-    if (!link) return sendMessage('failure', { code: row ? 'order_not_uploaded' : 'order_not_listed' });
-    const sendPdf = (url) => readPdf(url).catch(() => reportRefusal(''));
+    if (!link) return reportFailure('order_without_link', row?.textContent);
+    const sendPdf = (url) => readPdf(url).catch(() => reportFailure('refused'));
     // The portal opens the PDF in a new window on a phone, and in a dialog on a wider screen.
     window.open = sendPdf;
     observeContent('#modal_order_body', (dialog) => sendPdf(dialog.querySelector('object').data));
@@ -77,8 +73,9 @@ const SCRIPT_SOURCE = String.raw`(cnr, maxPdfBytes) => {
   });
   observeContent('#caseBusinessDiv_cnr', (business) => sendMessage('business', { pageHtml: business.innerHTML }));
   observeContent('.alert-danger-cust', (alert) => {
-    restoreForm();
-    reportRefusal(readText(alert));
+    // After a wrong CAPTCHA the portal leaves its form hidden.
+    if (cnr && !readText(findElement(resultSelector))) findElement('#main_back_cnr')?.click();
+    reportFailure('refused', alert.textContent);
   });
   if (cnr) prepareForm(findElement('#cino'));
   for (const input of document.querySelectorAll('input')) {
@@ -88,9 +85,7 @@ const SCRIPT_SOURCE = String.raw`(cnr, maxPdfBytes) => {
   sendMessage('load', { hasForm: true });
 }`;
 
-export const MAX_ORDER_BYTES = 25 * 1024 * 1024;
-
 /** Returns the script for the search form of `cnr`, or for the cause list form when `cnr` is null. */
-export const buildPortalScript = (cnr) => `(${SCRIPT_SOURCE})(${JSON.stringify(cnr)}, ${MAX_ORDER_BYTES});`;
+export const buildPortalScript = (cnr) => `(${SCRIPT_SOURCE})(${JSON.stringify(cnr)}, ${MAX_FILE_BYTES});`;
 
 export const buildPortalCommand = (name, parameters) => `window.peshi.${name}(${JSON.stringify(parameters)});`;

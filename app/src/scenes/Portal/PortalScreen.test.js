@@ -1,0 +1,69 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { buildCase, buildUser } from '../../../test/factories';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { renderApp } from '../../../test/renderApp';
+
+const REFRESH_ROUTE = 'POST /cases/case-1/refresh';
+const RESULT_MESSAGE = { type: 'result', pageHtml: '<table></table>', businessDates: [] };
+const USER_WITHOUT_SOURCE = buildUser({ capabilities: { courtSource: false } });
+
+const FakeWebView = (props) => <View testID="web-view" {...props} />;
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+const openCase = async ({ user } = {}) => {
+  const app = await renderApp({ user, cases: [buildCase()], device: createFakeDevice({ views: { WebView: FakeWebView } }) });
+  await userEvent.press(await screen.findByText('O.S. 448/2022'));
+  await screen.findByRole('button', { name: 'Case menu' });
+  return app;
+};
+
+const findWebView = () => screen.findByTestId('web-view', { includeHiddenElements: true });
+
+const postMessage = async (message) => {
+  fireEvent(await findWebView(), 'loadEnd');
+  fireEvent(await findWebView(), 'message', JSON.stringify(message));
+};
+
+it('offers the portal when the source is down', async () => {
+  const { fakeApi } = await openCase();
+  fakeApi.setResponse(REFRESH_ROUTE, { data: buildCase({ syncError: 'unavailable' }) });
+
+  await pressButton('Refresh');
+  await pressButton('Check on eCourts');
+
+  expect(await screen.findByRole('heading', { name: 'eCourts website' })).toBeOnTheScreen();
+});
+
+it('opens the portal when the server lost its source after the last sync', async () => {
+  const { fakeApi } = await openCase();
+  fakeApi.setResponse(REFRESH_ROUTE, { data: buildCase() });
+  fakeApi.setResponse('GET /me', { data: USER_WITHOUT_SOURCE });
+
+  await pressButton('Refresh');
+
+  expect(await screen.findByRole('heading', { name: 'eCourts website' })).toBeOnTheScreen();
+});
+
+it('says that a page was not recognised', async () => {
+  const { fakeApi } = await openCase({ user: USER_WITHOUT_SOURCE });
+  fakeApi.setResponse(REFRESH_ROUTE, { status: 422, data: { code: 'page_not_recognized', detail: 'Peshi could not read this eCourts page.' } });
+  await pressButton('Refresh');
+
+  await postMessage(RESULT_MESSAGE);
+
+  expect(await screen.findByText('Peshi could not read this eCourts page. What you saved is kept.')).toBeOnTheScreen();
+});
+
+it('sends the same page again after a network error, without another CAPTCHA', async () => {
+  const { fakeApi } = await openCase({ user: USER_WITHOUT_SOURCE });
+  await pressButton('Refresh');
+  await postMessage(RESULT_MESSAGE);
+  const retryButton = await screen.findByText('Retry');
+  fakeApi.setResponse(REFRESH_ROUTE, { data: buildCase() });
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText('Up to date with eCourts.')).toBeOnTheScreen();
+});
