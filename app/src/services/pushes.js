@@ -1,7 +1,7 @@
 import { fetchNotifications, postNotificationAcknowledgement, putPushToken } from '../api/notifications';
 import { displayServerDigest, clearDigestHistory } from './digests';
 
-// The ids of the last pushes shown, which the server sends again if their acknowledgement is lost.
+// The ids of the pushes that are shown but not acknowledged yet, which the server would send again.
 const SHOWN_IDS_STORAGE_KEY = 'shownPushIds';
 
 /** Tells the server whether this phone accepts pushes. It never prompts. */
@@ -23,6 +23,7 @@ export const receivePushes = async (account, signal) => {
   const ids = messages.map(({ id }) => id);
   await device.settingsStorage.set(SHOWN_IDS_STORAGE_KEY, JSON.stringify(ids));
   await postNotificationAcknowledgement(api, ids, signal);
+  await device.settingsStorage.remove(SHOWN_IDS_STORAGE_KEY);
   await receivePushes(account, signal);
 };
 

@@ -80,6 +80,19 @@ it('ends the session when the server closes the socket as unauthorized', async (
   await waitFor(() => expect(current.session.status).toBe('signedOut'));
 });
 
+it.each([
+  ['meera@example.com', 2],
+  ['arjun@example.com', 0],
+])('keeps the digests of an expired session only for the same account: %s', async (email, expectedDigestCount) => {
+  const { account, device, fakeApi } = await signIn({ cases: [UPCOMING_CASE] });
+  fakeApi.setResponse('GET /cases', { status: 401 });
+  await act(account.sync.syncNow);
+
+  await saveSession(device, { token: 'token-2', user: buildUser({ email }) });
+
+  expect(device.notifications.scheduled.size).toBe(expectedDigestCount);
+});
+
 it('removes the events, the notifications and the socket at sign-out', async () => {
   const { account, current, device, fakeApi } = await signIn({ cases: [UPCOMING_CASE] });
   const { calendar, notifications, openWebSocket } = device;

@@ -19,8 +19,11 @@ export const verifySignInCode = (device, email, code) => postSignInCode(createCl
 /** Returns the saved `{token, user}`, or null. */
 export const loadSession = async ({ secureStorage }) => JSON.parse(await secureStorage.get(SESSION_KEY));
 
-// One value holds both, so that an interrupted write cannot pair a token with another user's database.
-export const saveSession = async ({ secureStorage, settingsStorage }, { token, user }) => {
+export const saveSession = async (device, { token, user }) => {
+  const { secureStorage, settingsStorage } = device;
+  // An expired session keeps its notifications, which another account must not see.
+  if ((await loadExpiredEmail(device)) !== user.email) await removeNotifications({ device }).catch(console.warn);
+  // One value holds both, so that an interrupted write cannot pair a token with another user's database.
   await secureStorage.set(SESSION_KEY, JSON.stringify({ token, user }));
   await settingsStorage.remove(EXPIRED_EMAIL_KEY);
 };
