@@ -5,7 +5,7 @@ const DETAILS = {
   closed: 'The eCourts page was closed.',
   case_not_found: 'No case found for this CNR.',
   cause_list_empty: 'No cases listed, or the list is not published yet.',
-  order_not_uploaded: 'eCourts lists this order, but has no PDF for it. Courts often upload one a few days later.',
+  order_not_uploaded: 'Not uploaded by the court yet.',
   order_without_link: 'eCourts doesn’t offer this order for download.',
   order_too_large: 'This order is larger than 25 MB.',
 };

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 
-const OrderNotUploaded = ({ message }) => {
-  const navigation = useNavigation();
-  return (
-    <EmptyState icon={Clock} tone="warning" title="Not uploaded by the court yet" message={message}>
-      <Button label="Go back" variant="soft" onPress={navigation.goBack} />
-    </EmptyState>
-  );
-};
+const OrderNotUploaded = ({ onRetry }) => (
+  <EmptyState
+    icon={Clock}
+    tone="warning"
+    title="Not uploaded by the court yet"
+    message="The order is listed, but its PDF can take a few days to follow.">
+    <Button label="Check again" variant="soft" onPress={onRetry} />
+  </EmptyState>
+);
 
 export default OrderNotUploaded;

@@ -20,7 +20,7 @@ const PortalView = ({ cnr = null, instruction = 'Type the CAPTCHA and tap Search
   const { webViewRef, handleMessage, progress, isProcessing, error, retryProcessing } = usePortalVisit({ processVisit, onFinish });
 
   if (hasLoadFailed) return <PortalUnreachable onRetry={onReload} />;
-  if (error?.code === 'order_not_uploaded') return <OrderNotUploaded message={error.detail} />;
+  if (error?.code === 'order_not_uploaded') return <OrderNotUploaded onRetry={onReload} />;
 
   const isCovered = !isLoaded || isProcessing;
   return (
