@@ -10,9 +10,10 @@ from django.utils import timezone
 from redis import RedisError
 
 from accounts.models import User
-from cases.merge import RecordOrigin, merge_court_record, record_sync_error
+from cases.merge import RecordOrigin, merge_court_record
 from cases.models import Case
 from cases.tasks import fetch_case_business
+from cases.writes import update_sync_state
 from config.errors import ApiError
 from config.queue import enqueue_after_commit
 from courts.errors import CaseNotFoundError, CnrMismatchError, ParseError, PortalRefusalError, SourceUnavailableError
@@ -61,7 +62,7 @@ def refresh_case(case: Case, page_html: str | None) -> None:
 
 def store_fetch_result(case_id: UUID, result: FetchResult) -> None:
     if result.error:
-        record_sync_error(case_id, result.error)
+        update_sync_state([case_id], result.error)
     elif result.record:
         merge_court_record(case_id, result.record, result.origin)
         if result.origin is RecordOrigin.COURT_SOURCE:

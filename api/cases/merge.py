@@ -7,13 +7,14 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
-from cases.business import schedule_missing_business
+from cases.business import RECORDING_PERIOD, schedule_missing_business
 from cases.effective_date import find_latest_adjournment
-from cases.merge_fields import is_record_outdated, merge_header, merge_hearings, merge_judgments
+from cases.merge_fields import is_header_changed, is_record_outdated, merge_header, merge_hearings, merge_judgments
 from cases.models import Case
 from cases.signals import DateChange, court_date_changed
 from cases.timestamps import get_server_time
 from cases.writes import get_reader_ids, write_case
+from config.dates import get_today
 from courts.records import CourtRecord
 
 
@@ -28,15 +29,20 @@ def merge_court_record(case_id: UUID, record: CourtRecord, origin: RecordOrigin)
     """Merge `record` into one case. Return the change to announce, which `court_date_changed` carries too."""
     with write_case(case_id) as case:
         previous_date, was_disposed = case.next_hearing, case.is_disposed
-        is_silent = origin is RecordOrigin.IMPORT or case.record_fetched_at is None
+        is_silent = origin is RecordOrigin.IMPORT or not case.is_court_confirmed
 
         if not record.is_header_only:
             _merge_history(case, record, origin)
+        elif is_header_changed(case, record):
+            case.record_due_at = timezone.now()
         merge_header(case, record)
         _resolve_confirmed_adjournment(case, previous_date)
         # An export has no timestamp, so it cannot show that a case with court data is current.
         if origin is not RecordOrigin.IMPORT or case.last_synced_at is None:
             _mark_synced(case)
+        if origin is not RecordOrigin.IMPORT:
+            case.is_court_confirmed = True
+            case.status_checked_at = case.last_synced_at
 
         has_changed = case.next_hearing != previous_date or (case.is_disposed and not was_disposed)
         change = _record_date_change(case, previous_date) if has_changed and not is_silent else None
@@ -53,17 +59,14 @@ def build_imported_case(owner_id: UUID, record: CourtRecord) -> Case:
     return case
 
 
-def record_sync_error(case_id: UUID, sync_error: Case.SyncError) -> None:
-    with write_case(case_id) as case:
-        case.sync_state = Case.SyncState.ERROR
-        case.sync_error = sync_error
-
-
 def _merge_history(case: Case, record: CourtRecord, origin: RecordOrigin) -> None:
     overwrite = not is_record_outdated(case, record)
     merge_hearings(case, record.hearings, overwrite=overwrite)
     merge_judgments(case, record.orders, overwrite=overwrite)
-    case.record_fetched_at = timezone.now()
+    is_recently_heard = (record.last_hearing_date or date.min) > get_today() - RECORDING_PERIOD
+    # Courts upload orders some days after the hearing, and a status call does not show them.
+    case.record_due_at = timezone.now() + RECORDING_PERIOD if is_recently_heard else None
+    case.record_failure_count = 0
     # Dates on a user's page are unverified, so they must not spend the quota that all accounts share.
     if origin is RecordOrigin.COURT_SOURCE:
         schedule_missing_business(case)

@@ -1,5 +1,6 @@
 """Field-level rules of `cases.merge`. A blank court value never replaces a known one, and no row is deleted."""
 
+import copy
 from collections import Counter
 from collections.abc import Iterable
 from datetime import date
@@ -21,6 +22,19 @@ def is_record_outdated(case: Case, record: CourtRecord) -> bool:
         return record.last_hearing_date < case.last_hearing_date
     # Without a last hearing, only a disposal or a later next date shows that the record is current.
     return record.status == "pending" and (record.next_hearing or date.min) <= case.last_hearing_date
+
+
+def is_header_changed(case: Case, record: CourtRecord) -> bool:
+    """Return whether `merge_header` would change `case`."""
+    merged_case = copy.copy(case)
+    merge_header(merged_case, record)
+    return any(getattr(merged_case, name) != getattr(case, name) for name in DESCRIPTIVE_FIELDS + PROGRESS_FIELDS)
+
+
+def is_schedule_different(case: Case, record: CourtRecord) -> bool:
+    """Return whether `record`, outdated or not, states another status or next date than `case` has."""
+    states_next_hearing = record.next_hearing is not None or record.is_next_hearing_not_given
+    return record.status != case.status or (states_next_hearing and record.next_hearing != case.next_hearing)
 
 
 def merge_header(case: Case, record: CourtRecord) -> None:

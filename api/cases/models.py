@@ -81,8 +81,13 @@ class Case(models.Model):
     sync_state = models.TextField(choices=SyncState, default=SyncState.SYNCED)
     sync_error = models.TextField(choices=SyncError, default=SyncError.NONE)
     last_synced_at = models.DateTimeField(null=True)
-    # The last merge of a record with history and orders. An import or a status call does not set it.
-    record_fetched_at = models.DateTimeField(null=True)
+    # False while the court's fields come only from an import or from the owner.
+    is_court_confirmed = models.BooleanField(default=False)
+    # The last request for the court's dates, whatever its outcome.
+    status_checked_at = models.DateTimeField(null=True)
+    # When the court source is next asked for the history and orders. Null means that no fetch is scheduled.
+    record_due_at = models.DateTimeField(null=True, default=timezone.now, db_index=True)
+    record_failure_count = models.PositiveSmallIntegerField(default=0)
 
     label = models.TextField(blank=True, max_length=MAX_LINE_LENGTH)
     office_file_number = models.TextField(blank=True, max_length=MAX_LINE_LENGTH)

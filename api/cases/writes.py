@@ -4,11 +4,13 @@ A user's revision counter stays locked until the commit, so that user's revision
 and a cursor cannot skip one.
 """
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from contextlib import contextmanager
+from itertools import groupby
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
 from cases.effective_date import compute_effective_dates
@@ -57,6 +59,20 @@ def insert_cases(owner_id: UUID, cases: Sequence[Case]) -> None:
     send_after_commit(cases_changed, user_ids=frozenset([owner_id]))
 
 
+@transaction.atomic
+def update_sync_state(case_ids: Collection[UUID], sync_error: Case.SyncError) -> None:
+    """Record for many cases the outcome of a court check that changed none of their other fields."""
+    # As in `write_case`, every case is locked before the first counter.
+    locked_cases = Case.objects.filter(id__in=case_ids).select_for_update().order_by("id")
+    locked_ids = list(locked_cases.values_list("id", flat=True))
+    cases = Case.objects.filter(id__in=locked_ids)
+    if sync_error:
+        cases.update(sync_state=Case.SyncState.ERROR, sync_error=sync_error)
+    else:
+        cases.update(sync_state=Case.SyncState.SYNCED, sync_error=sync_error, last_synced_at=timezone.now())
+    _publish_accesses(list(CaseAccess.objects.filter(case_id__in=locked_ids, is_removed=False).order_by("user_id")))
+
+
 def get_reader_ids(case_id: UUID) -> frozenset[UUID]:
     return frozenset(CaseAccess.objects.filter(case_id=case_id, is_removed=False).values_list("user_id", flat=True))
 
@@ -66,6 +82,17 @@ def _publish_change(case_id: UUID, user_ids: frozenset[UUID]) -> None:
     for user_id in sorted(user_ids):
         CaseAccess.objects.filter(case_id=case_id, user_id=user_id).update(revision=_reserve_revisions(user_id, 1))
     send_after_commit(cases_changed, user_ids=user_ids)
+
+
+def _publish_accesses(accesses: list[CaseAccess]) -> None:
+    """Give new revisions to `accesses`, which must be in ascending order of `user_id`."""
+    for user_id, group in groupby(accesses, key=lambda access: access.user_id):
+        user_accesses = list(group)
+        for revision, access in enumerate(user_accesses, start=_reserve_revisions(user_id, len(user_accesses))):
+            access.revision = revision
+    # An upsert is several times faster than the CASE expression of `bulk_update`.
+    CaseAccess.objects.bulk_create(accesses, update_conflicts=True, unique_fields=["id"], update_fields=["revision"])
+    send_after_commit(cases_changed, user_ids=frozenset(access.user_id for access in accesses))
 
 
 def _reserve_revisions(user_id: UUID, revision_count: int) -> int:

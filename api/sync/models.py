@@ -8,3 +8,13 @@ class CursorEpoch(models.Model):
 
     def __str__(self) -> str:
         return f"Cursor epoch value={self.value}"
+
+
+class SourceOutage(models.Model):
+    """The one row exists from the court source's first repeated failure until its next answer."""
+
+    started_at = models.DateTimeField(auto_now_add=True)
+    is_reported = models.BooleanField(default=False)
+
+    def __str__(self) -> str:
+        return f"Source outage started_at={self.started_at}"

@@ -6,6 +6,7 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
     "purge_expired_credentials": {"task": "accounts.tasks.purge_expired_credentials", "schedule": crontab(minute=20)},
     "purge_unreferenced_files": {"task": "files.tasks.purge_unreferenced_files", "schedule": crontab(minute="*/10")},
     "erase_accounts": {"task": "sync.tasks.erase_accounts", "schedule": crontab(minute=50)},
+    "refresh_cases": {"task": "sync.tasks.refresh_cases", "schedule": crontab()},
     "fetch_due_business": {"task": "cases.tasks.fetch_due_business", "schedule": crontab()},
     "send_digests": {"task": "notifications.tasks.send_digests", "schedule": crontab()},
     "send_overdue_date_changes": {"task": "notifications.tasks.send_overdue_date_changes", "schedule": crontab("*/10")},
@@ -18,4 +19,5 @@ CELERY_BEAT_SCHEDULE: dict[str, dict[str, object]] = {
 # Tasks that wait on the court source have their own queue, so that they do not delay pushes and messages.
 CELERY_TASK_ROUTES = {
     "cases.tasks.*": {"queue": "bulk"},
+    "sync.tasks.refresh_cases": {"queue": "bulk"},
 }

@@ -22,7 +22,9 @@ class CaseFactory(factory.django.DjangoModelFactory):
     petitioner = "Kavitha Shetty"
     respondent = "Prakash Builders"
     last_synced_at = factory.LazyAttribute(lambda case: get_server_time() if case.cnr else None)
-    record_fetched_at = factory.SelfAttribute("last_synced_at")
+    is_court_confirmed = factory.LazyAttribute(lambda case: case.last_synced_at is not None)
+    status_checked_at = factory.SelfAttribute("last_synced_at")
+    record_due_at = factory.LazyAttribute(lambda case: None if case.is_court_confirmed else get_server_time())
 
     @classmethod
     def _create(cls, model_class, **fields):

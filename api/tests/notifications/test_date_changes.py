@@ -55,7 +55,7 @@ def test_three_refreshes_after_one_change_send_one_push(case, sent_pushes):
 
 
 def test_first_fetch_sends_no_push(sent_pushes):
-    merge_record(CaseFactory(record_fetched_at=None), next_hearing=MARCH_3)
+    merge_record(CaseFactory(is_court_confirmed=False), next_hearing=MARCH_3)
 
     assert sent_pushes == []
 
