@@ -10,11 +10,14 @@ from cases.access import get_owned_case, get_readable_cases, grant_access, remov
 from cases.models import Case
 from cases.signals import case_shared, send_after_commit
 from cases.writes import CaseDeletedError, write_case
+from config.dates import get_today
 from config.queue import enqueue_after_commit
 from sharing.models import Share
 from sharing.tasks import send_share_email
 
 TOKEN_BYTE_COUNT = 16
+# Further shares still work, without an email, so that one account cannot send unlimited mail to strangers.
+MAX_DAILY_SHARE_EMAILS = 200
 
 
 def create_client_link(case: Case) -> Share:
@@ -67,5 +70,9 @@ def revoke_share(share: Share) -> None:
 def _announce_share(share: Share, grantee: User | None) -> None:
     if grantee and grantee.has_push_token:
         send_after_commit(case_shared, case=share.case, user=grantee)
-    else:
+    elif _count_todays_shares(share.case.owner_id) <= MAX_DAILY_SHARE_EMAILS:
         enqueue_after_commit(send_share_email, str(share.id))
+
+
+def _count_todays_shares(owner_id: UUID) -> int:
+    return Share.objects.filter(case__owner=owner_id, kind=Share.Kind.ADVOCATE, created_at__date=get_today()).count()

@@ -1,5 +1,6 @@
 import re
 import uuid
+from datetime import datetime
 
 import pytest
 from rest_framework.test import APIClient
@@ -111,6 +112,16 @@ def test_repeated_share_returns_the_existing_one_without_another_email(share_cas
 
     assert (response.status_code, response.json()["id"]) == (200, share_id)
     assert len(mailoutbox) == 1
+
+
+def test_share_201_of_a_day_sends_no_email(case, share_case, mailoutbox, time_machine):
+    time_machine.move_to(datetime.fromisoformat("2027-01-10T12:00+05:30"))
+    Share.objects.bulk_create(Share(case=case, kind="advocate", revoked=True) for _ in range(199))
+
+    status_codes = [share_case(email).status_code for email in ("arjun@example.com", "farah@example.com")]
+
+    assert status_codes == [201, 201]
+    assert [email.to for email in mailoutbox] == [["arjun@example.com"]]
 
 
 @pytest.mark.parametrize("email", [None, "", "arjun"])

@@ -48,6 +48,7 @@ body {
   background: var(--background);
   color: var(--text);
   font: 500 0.9375rem/1.4 'Plus Jakarta Sans', system-ui, sans-serif;
+  word-spacing: 0.08em;
   overflow-wrap: anywhere;
 }
 
@@ -97,5 +98,5 @@ li p { margin-top: 4px; }
 footer { margin-top: auto; padding: 16px 8px 0; border-top: 1px solid var(--divider); }
 
 .unavailable { display: grid; justify-items: center; gap: 12px; margin: auto; padding: 0 12px 48px; text-align: center; }
-.unavailable p { color: var(--text-muted); }
+.unavailable p { color: var(--text-muted); text-wrap: balance; }
 </style>
