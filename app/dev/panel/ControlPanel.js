@@ -3,6 +3,7 @@ import { useState } from 'react';
 import CalendarSection from './CalendarSection';
 import CopyButton from './CopyButton';
 import CourtSection from './CourtSection';
+import GatewaysSection from './GatewaysSection';
 import JobsSection from './JobsSection';
 import MessagesSection from './MessagesSection';
 import NotificationsSection from './NotificationsSection';
@@ -46,6 +47,7 @@ const ControlPanel = () => {
           <JobsSection />
           <OperatorSection />
           <WhatsAppSection />
+          <GatewaysSection />
           <CalendarSection />
         </div>
       </aside>

@@ -14,7 +14,7 @@ const ChannelPicker = ({ client, channel, onChange, onAddEmail }) => {
     <Stack gap={4}>
       <SegmentedControl label="Send by" options={options} value={channel} onChange={onChange} />
       {!client.email && (
-        <EmailHint horizontal>
+        <EmailHint horizontal gap={4}>
           <AppText variant="small" color="textMuted">
             No email saved for this client.
           </AppText>
@@ -27,7 +27,6 @@ const ChannelPicker = ({ client, channel, onChange, onAddEmail }) => {
 
 const EmailHint = styled(Stack)`
   flex-wrap: wrap;
-  column-gap: 4px;
 `;
 
 export default ChannelPicker;

@@ -15,6 +15,7 @@ const MessageActions = ({ draft, mobile, isOwnSms }) => {
   const sendMessage = useSendMessage();
   const openSms = useAction(() => links.openSms(mobile, draft.text));
   const openWhatsApp = useAction(() => links.openWhatsApp(mobile, draft.text));
+  const wasSent = sendMessage.isSuccess && sendMessage.variables.recipient === draft.recipient;
 
   return (
     <>
@@ -24,7 +25,13 @@ const MessageActions = ({ draft, mobile, isOwnSms }) => {
         <Stack gap={8}>
           <OfflineNotice message="Connect to send with Peshi." />
           {isOnline && <ErrorBanner error={sendMessage.error} />}
-          <Button label="Send" icon={Send} disabled={!isOnline} isBusy={sendMessage.isPending} onPress={() => sendMessage.mutate(draft)} />
+          <Button
+            label={wasSent ? 'Send again' : 'Send'}
+            icon={Send}
+            disabled={!isOnline}
+            isBusy={sendMessage.isPending}
+            onPress={() => sendMessage.mutate(draft)}
+          />
         </Stack>
       )}
       <Button label="Send from my own WhatsApp" variant="text" onPress={openWhatsApp.mutate} />

@@ -37,7 +37,7 @@ const MessageStatus = ({ courtCase, client }) => {
           <AppText variant="smallBold" color={foreground}>
             {title}
           </AppText>
-          {!isQueued && ` ${formatInstant(latestMessage.sentAt, 'D MMM, h:mm a')}`}
+          {!isQueued && ` · ${formatInstant(latestMessage.sentAt, 'D MMM, h:mm a')}`}
         </AppText>
       </Stack>
       <LinkButton label="History" onPress={() => openOverlay(MessageHistorySheet, { initialCase: courtCase, client })} />

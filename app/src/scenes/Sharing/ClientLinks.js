@@ -9,7 +9,7 @@ import { useAccount } from '../../state/session';
 import { useSyncStatus } from '../../state/syncStatus';
 import { useAction } from '../../state/useAction';
 import { buildLinkMessage } from '../../utils/clientMessage';
-import { formatShortDate, getCourtDate } from '../../utils/dates';
+import { formatInstant, formatShortDate, getCourtDate } from '../../utils/dates';
 import RevokeButton from './RevokeButton';
 import ShareSection from './ShareSection';
 
@@ -36,7 +36,7 @@ const ClientLinks = ({ courtCase }) => {
           key={link.id}
           leading={<IconTile icon={Link} />}
           title={`Link created ${formatShortDate(getCourtDate(link.createdAt))}`}
-          subtitle="Tap to send again"
+          subtitle={`${formatInstant(link.createdAt, 'h:mm a')} · Tap to send again`}
           onPress={() => sendExistingLink.mutate(link)}
           trailing={
             <RevokeButton
