@@ -1,4 +1,6 @@
-const { getCaseRows, openApp, openTab, pressButton, setOffline } = require('./support/preview');
+const { openSettingsRow, signOut } = require('./support/account');
+const { fillFields } = require('./support/forms');
+const { getCaseRows, openApp, pressButton, setOffline } = require('./support/preview');
 const { generateEmail, readSignInCode } = require('./support/server');
 const { expect, test } = require('./support/test');
 
@@ -37,10 +39,8 @@ test('signing in offline says so, and Retry continues after reconnecting', async
 
 test('signing out revokes the token', async ({ page, phone, advocate }) => {
   await openApp(page, advocate);
-  await openTab(phone, 'Settings');
 
-  await pressButton(phone, 'Sign out');
-  await pressButton(phone.getByRole('alertdialog'), 'Sign out');
+  await signOut(phone);
 
   await expect(phone.getByRole('heading', { name: 'Sign in' })).toBeVisible();
   await expect(() => expect(advocate.sendRequest('GET', '/me')).rejects.toThrow('status=401')).toPass();
@@ -56,4 +56,16 @@ test('a revoked token returns to Sign in, and the same account resumes', async (
   await signInWithCode(phone, advocate.email);
 
   await expect(getCaseRows(phone, 'O.S. 448/2022')).toBeVisible();
+});
+
+test('signing up again after deleting the account starts empty', async ({ page, phone, advocate }) => {
+  await advocate.addCase();
+  await openApp(page, advocate);
+  await openSettingsRow(phone, 'Delete account');
+  await fillFields(phone, { 'Type DELETE to confirm': 'DELETE' });
+  await pressButton(phone, 'Delete my account');
+
+  await signInWithCode(phone, advocate.email);
+
+  await expect(phone.getByRole('heading', { name: 'Start your diary' })).toBeVisible();
 });

@@ -1,0 +1,17 @@
+import { buildCase } from '../../../test/factories';
+import { describeNextDate } from './nextDateSummary';
+
+const describeCase = (fields) =>
+  describeNextDate(buildCase({ isFetched: true, nextDateSource: 'court', ...fields }), { today: '2027-01-11', hadBadge: false });
+
+it('never presents a past date as the next date', () => {
+  expect(describeCase({ effectiveNextHearing: '2027-01-08' })).toMatchObject({ headline: 'Date awaited', note: 'Last listed Fri, 8 Jan 2027' });
+});
+
+it('names the date that the court replaced', () => {
+  expect(describeCase({ effectiveNextHearing: '2027-02-01', prevNextHearing: '2027-01-11' }).note).toBe('was Mon, 11 Jan');
+});
+
+it('omits the previous date once the case was heard on it', () => {
+  expect(describeCase({ effectiveNextHearing: '2027-02-01', prevNextHearing: '2027-01-11', lastHearingDate: '2027-01-11' }).note).toBe('');
+});

@@ -1,0 +1,52 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildCase } from '../../../test/factories';
+import { buildCasePage } from '../../../test/fakeApi';
+import { renderApp } from '../../../test/renderApp';
+import { addDays, getToday } from '../../utils/dates';
+
+const buildListedCase = (caseNumber, dayOffset, fields) =>
+  buildCase({ id: `case-${caseNumber}`, cnr: null, caseNumber: String(caseNumber), nextHearing: addDays(getToday(), dayOffset), ...fields });
+
+it('groups pending cases into date sections', async () => {
+  await renderApp({ cases: [buildListedCase(1, -2), buildListedCase(2, 9), buildListedCase(3, 1), buildListedCase(4, 0)] });
+
+  const headings = await screen.findAllByRole('heading');
+
+  expect(headings.map((heading) => heading.props.children)).toEqual(['Cases', 'Today', 'Tomorrow', 'Later', 'Date awaited']);
+});
+
+it('lists a shared case under Shared with its owner', async () => {
+  await renderApp({ cases: [buildListedCase(1, 3, { role: 'advocate', ownerName: 'Arjun Nair' })] });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Shared' }));
+
+  expect(await screen.findByText('Shared by Arjun Nair')).toBeOnTheScreen();
+});
+
+it('syncs on pull to refresh', async () => {
+  const { fakeApi } = await renderApp({ cases: [buildListedCase(1, 3)] });
+  fakeApi.setResponse('GET /cases', () => ({ data: buildCasePage({ cases: [buildListedCase(2, 4)] }) }));
+
+  await act(async () => screen.getByTestId('case-list').props.refreshControl.props.onRefresh());
+
+  expect(await screen.findByText('O.S. 2/2022')).toBeOnTheScreen();
+});
+
+it('mounts only the visible rows of 1,500 cases', async () => {
+  await renderApp({ cases: Array.from({ length: 1500 }, (_, index) => buildListedCase(index + 1, index % 90)) });
+
+  const rows = await screen.findAllByText(/^O\.S\. /);
+
+  expect(rows.length).toBeLessThan(30);
+});
+
+it('clears the date-changed badge when the case is opened', async () => {
+  await renderApp({ cases: [buildListedCase(1, 3, { dateChanged: true, dateChangedAt: '2024-01-01T00:00:00Z' })] });
+
+  fireEvent.press(await screen.findByText('Date changed'));
+  await screen.findByRole('button', { name: 'Case menu' });
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  await screen.findByRole('button', { name: 'Add case' });
+  expect(screen.queryByText('Date changed')).toBeNull();
+});

@@ -1,0 +1,15 @@
+const { pressButton } = require('./preview');
+
+/** Fills the text fields whose labels are the keys of `textByLabel`. */
+const fillFields = async (phone, textByLabel) => {
+  for (const [name, text] of Object.entries(textByLabel)) await phone.getByRole('textbox', { name, exact: true }).fill(text);
+};
+
+/** Chooses `date` in the date field that has `label`. */
+const pickDate = async (phone, label, date) => {
+  await phone.getByRole('button', { name: `${label}:` }).click();
+  await phone.getByLabel('Selected date').fill(date);
+  await pressButton(phone, 'OK');
+};
+
+module.exports = { fillFields, pickDate };
