@@ -21,7 +21,7 @@ module.exports = defineConfig({
     actionTimeout: 20_000,
     navigationTimeout: 60_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-quic', '--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.js', use: { viewport: { width: 1100, height: 920 } } },

@@ -38,6 +38,7 @@ test('manual case', async ({ page, phone, advocate }) => {
 
   await fillFields(phone, { Year: '2026', Court: 'Sole Arbitrator, Mysuru', Petitioner: 'Nandi Agencies', Respondent: 'Cauvery Mills' });
   await pressButton(phone, 'Save');
+  await expect(phone.getByText('No CNR')).toBeVisible();
   await captureScreen(page, 'manual-case');
   await openTab(phone, 'Clients');
   await captureScreen(page, 'case-clients-empty');

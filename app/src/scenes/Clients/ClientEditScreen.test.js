@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { buildCase, buildClient } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { getCase } from '../../database/cases';
 
 const OTHER_CASE = buildCase({ id: 'case-2', cnr: 'KAZZ010000192022', caseNumber: '19', clients: [buildClient({ notes: 'Fee due' })] });
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 const openNewClientForm = async () => {
   const { account, device } = await renderApp({ cases: [buildCase(), OTHER_CASE] });
@@ -13,13 +13,13 @@ const openNewClientForm = async () => {
   fireEvent.press(await screen.findByText('O.S. 448/2022'));
   fireEvent.press(await screen.findByRole('tab', { name: 'Clients' }));
   await pressButton('Add client');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Laksh');
+  await userEvent.paste(await screen.findByLabelText('Name'), 'Laksh');
   return account;
 };
 
 it('stores a mobile typed with a country code as ten digits', async () => {
   const { database } = await openNewClientForm();
-  fireEvent.changeText(screen.getByLabelText('Mobile'), '+91 90000 00007');
+  await userEvent.paste(screen.getByLabelText('Mobile'), '+91 90000 00007');
 
   await pressButton('Save');
 
@@ -29,7 +29,7 @@ it('stores a mobile typed with a country code as ten digits', async () => {
 
 it('rejects a mobile of nine digits', async () => {
   await openNewClientForm();
-  fireEvent.changeText(screen.getByLabelText('Mobile'), '900000000');
+  await userEvent.paste(screen.getByLabelText('Mobile'), '900000000');
 
   await pressButton('Save');
 
@@ -39,7 +39,7 @@ it('rejects a mobile of nine digits', async () => {
 it('copies only the contact details of a suggested client', async () => {
   await openNewClientForm();
 
-  fireEvent.press(await screen.findByText('+91 90000 00001'));
+  await userEvent.press(await screen.findByText('+91 90000 00001'));
 
   expect(await screen.findByDisplayValue('9000000001')).toBeOnTheScreen();
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('');
@@ -55,7 +55,7 @@ it('asks before leaving with unsaved changes', async () => {
 
 it('reports a full disk and keeps the typed text', async () => {
   const { database } = await openNewClientForm();
-  fireEvent.changeText(screen.getByLabelText('Mobile'), '9000000007');
+  await userEvent.paste(screen.getByLabelText('Mobile'), '9000000007');
   jest.spyOn(database, 'transaction').mockRejectedValue(new Error('database or disk is full'));
 
   await pressButton('Save');
