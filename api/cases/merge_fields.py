@@ -40,7 +40,7 @@ def is_schedule_different(case: Case, record: CourtRecord) -> bool:
 def merge_header(case: Case, record: CourtRecord) -> None:
     """Update `case` in memory. An outdated record only fills blank descriptive fields."""
     if is_record_outdated(case, record):
-        _copy_known_values(record, case, DESCRIPTIVE_FIELDS, overwrite=False)
+        fill_blank_fields(case, record)
     else:
         _copy_known_values(record, case, DESCRIPTIVE_FIELDS + PROGRESS_FIELDS, overwrite=True)
         _clear_obsolete_progress(case, record)
@@ -48,6 +48,11 @@ def merge_header(case: Case, record: CourtRecord) -> None:
         case.additional_petitioners = [MASKED_PARTY] * len(case.additional_petitioners)
     if case.respondent == MASKED_PARTY:
         case.additional_respondents = [MASKED_PARTY] * len(case.additional_respondents)
+
+
+def fill_blank_fields(case: Case, record: CourtRecord) -> bool:
+    """Fill the blank descriptive fields of `case` in memory. Return whether any was filled."""
+    return _copy_known_values(record, case, DESCRIPTIVE_FIELDS, overwrite=False)
 
 
 def merge_hearings(case: Case, court_hearings: Iterable[CourtHearing], *, overwrite: bool) -> None:
