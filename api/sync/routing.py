@@ -1,5 +1,8 @@
+from typing import Any
+
 from django.urls import path
 
 from sync.consumers import LiveUpdateConsumer
 
-websocket_urlpatterns = [path("live", LiveUpdateConsumer.as_asgi())]
+# The type stubs of Django's `path` do not admit an ASGI application.
+websocket_urlpatterns: list[Any] = [path("live", LiveUpdateConsumer.as_asgi())]  # type: ignore[arg-type]

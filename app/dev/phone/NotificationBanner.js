@@ -10,6 +10,7 @@ const NotificationBanner = () => {
   const [message, setMessage] = useAtom(bannerNotificationAtom);
 
   useEffect(() => {
+    if (!message) return undefined;
     const timeoutId = setTimeout(() => setMessage(null), DISPLAY_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [message, setMessage]);

@@ -1,5 +1,5 @@
 import { fetchNotifications, postNotificationAcknowledgement, putPushToken } from '../api/notifications';
-import { displayServerDigest, clearDigestHistory } from './digests';
+import { clearDigestHistory, displayServerDigest } from './digests';
 
 // The ids of the pushes that are shown but not acknowledged yet, which the server would send again.
 const SHOWN_IDS_STORAGE_KEY = 'shownPushIds';
