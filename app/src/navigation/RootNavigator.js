@@ -16,6 +16,7 @@ import ClientEditScreen from '../scenes/Clients/ClientEditScreen';
 import ExportScreen from '../scenes/Export/ExportScreen';
 import AttachmentScreen from '../scenes/Files/AttachmentScreen';
 import HearingNoteScreen from '../scenes/Hearings/HearingNoteScreen';
+import ImportScreen from '../scenes/Import/ImportScreen';
 import JudgmentPdfScreen from '../scenes/Judgments/JudgmentPdfScreen';
 import PortalBusinessScreen from '../scenes/Portal/PortalBusinessScreen';
 import PortalCauseListScreen from '../scenes/Portal/PortalCauseListScreen';
@@ -61,6 +62,7 @@ const RootNavigator = () => {
           <RootStack.Screen name="CourtPicker" component={CourtPickerScreen} />
           <RootStack.Screen name="CourtCauseList" component={CourtCauseListScreen} />
           <RootStack.Screen name="Export" component={ExportScreen} />
+          <RootStack.Screen name="Import" component={ImportScreen} />
           <RootStack.Screen name="HearingNote" component={HearingNoteScreen} />
           <RootStack.Screen name="PortalBusiness" component={PortalBusinessScreen} />
           <RootStack.Screen name="PortalCauseList" component={PortalCauseListScreen} />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -14,6 +15,7 @@ const CaseListMenuButton = () => {
 
   const items = [
     { label: 'Export cases', icon: FileOutput, onPress: () => navigation.navigate('Export') },
+    { label: 'Import cases', icon: Download, onPress: () => navigation.navigate('Import') },
     { label: 'Sync now', icon: RefreshCw, onPress: syncNow.mutate },
   ];
 

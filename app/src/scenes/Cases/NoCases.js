@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import Button from '../../components/Button';
@@ -33,6 +34,7 @@ const NoCases = ({ role }) => {
       message="Add a case by its CNR and its hearings, orders and next date come with it."
       refreshControl={refreshControl}>
       <Button label="Add case by CNR" icon={Plus} onPress={() => navigation.navigate('AddCase')} />
+      <Button label="Import from the eCourts app" icon={Download} variant="soft" onPress={() => navigation.navigate('Import')} />
       <Button label="Add a case without a CNR" variant="text" onPress={() => navigation.navigate('AddManualCase')} />
     </EmptyState>
   );

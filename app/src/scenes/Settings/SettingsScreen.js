@@ -10,6 +10,7 @@ import AutoSmsRow from './AutoSmsRow';
 import CalendarSyncRow from './CalendarSyncRow';
 import DeleteAccountRow from './DeleteAccountRow';
 import DigestTimeRow from './DigestTimeRow';
+import ImportRow from './ImportRow';
 import PasskeysRow from './PasskeysRow';
 import ProfileRow from './ProfileRow';
 import SignOutRow from './SignOutRow';
@@ -31,6 +32,7 @@ const SettingsScreen = () => {
         <RowGroup>
           <PasskeysRow />
           <SyncRow />
+          <ImportRow />
         </RowGroup>
         <ExitGroup>
           <RowGroup>
