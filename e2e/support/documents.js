@@ -38,4 +38,12 @@ const chooseSeniorCivilEstablishment = async (phone) => {
   await chooseDirectoryOption(phone, 'Establishment', 'Senior Civil Judge');
 };
 
-module.exports = { MARKUP_PARTIES, chooseDirectoryOption, chooseSeniorCivilEstablishment, openCourtPicker, readSharedPdf, readSharedSpreadsheet };
+module.exports = {
+  MARKUP_PARTIES,
+  chooseDirectoryOption,
+  chooseSeniorCivilEstablishment,
+  downloadSharedFile,
+  openCourtPicker,
+  readSharedPdf,
+  readSharedSpreadsheet,
+};
