@@ -19,7 +19,7 @@ from courts.records import CourtRecord
 from imports.errors import ImportFileError
 from imports.rows import CaseRow, RejectedRow
 
-CNR_KEY_PATTERN = re.compile(r'"cino\\?"\s*:')
+CNR_KEY_PATTERN = re.compile(r'"cino\\*"\s*:')
 
 
 def is_my_cases_text(text: str) -> bool:
@@ -28,7 +28,8 @@ def is_my_cases_text(text: str) -> bool:
 
 
 def list_entries(content: bytes) -> list[object]:
-    entries = _parse_json(content)
+    # Some versions of the app encode the whole array as one more JSON string.
+    entries = _decode_json(_decode_json(content))
     if not isinstance(entries, list):
         detail = "This eCourts file is incomplete or damaged. Export it again from the eCourts app."
         raise ImportFileError(400, "file_damaged", detail)
@@ -36,9 +37,11 @@ def list_entries(content: bytes) -> list[object]:
 
 
 def parse_entry(entry: object, row_number: int) -> CaseRow | RejectedRow:
-    fields = _parse_json(entry) if isinstance(entry, str) else entry
-    if not isinstance(fields, dict):
+    decoded_entry = _decode_json(entry)
+    if not isinstance(decoded_entry, dict):
         return RejectedRow(row=row_number, reason="This record is damaged.")
+    # Some exports write null as text, which in `disp_name` would dispose of a pending case.
+    fields = {key: value for key, value in decoded_entry.items() if value != "null"}
     cnr_text = clean_text(fields.get("cino"))
     cnr = parse_cnr(cnr_text)
     if cnr is None:
@@ -52,10 +55,13 @@ def parse_entry(entry: object, row_number: int) -> CaseRow | RejectedRow:
     return CaseRow(cnr=cnr, record=None if is_blank else record, note=note)
 
 
-def _parse_json(document: str | bytes) -> object:
+def _decode_json(value: object) -> object:
+    """Parse text as JSON, giving None when it is invalid. Any other `value` is already decoded."""
+    if not isinstance(value, str | bytes):
+        return value
     try:
         # Notes and names can hold unescaped line breaks.
-        return json.loads(document, strict=False)
+        return json.loads(value, strict=False)
     except (ValueError, RecursionError):
         return None
 

@@ -47,10 +47,10 @@ class DateConflictSerializer(CamelCaseSerializer):
 class RejectedRowSerializer(serializers.Serializer):
     row = serializers.IntegerField()
     sheet = serializers.CharField(allow_blank=True)
-    value = serializers.SerializerMethodField()
+    value = serializers.SerializerMethodField("truncate_value")
     reason = serializers.CharField()
 
-    def get_value(self, row: RejectedRow) -> str:
+    def truncate_value(self, row: RejectedRow) -> str:
         return Truncator(row.value).chars(MAX_VALUE_LENGTH)
 
 

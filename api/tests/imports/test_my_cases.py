@@ -49,6 +49,25 @@ def test_placeholder_is_no_date(placeholder):
     assert (record.status, record.next_hearing) == ("pending", None)
 
 
+def test_null_written_as_text_is_blank():
+    row = parse_row(disp_name="null", note="null")
+
+    assert (row.record.status, row.note) == ("pending", "")
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        json.dumps(build_my_cases(build_entry()).decode()).encode(),
+        json.dumps([build_entry()], indent=2).encode("utf-8-sig"),
+        build_my_cases(build_entry()).decode().encode("utf-16"),
+    ],
+    ids=["array as a string", "array of objects", "utf-16"],
+)
+def test_other_encoding_of_the_array_gives_the_same_row(content):
+    assert parse_import_file(content).case_rows == [parse_row()]
+
+
 def test_unregistered_case_has_its_filing_number():
     record = parse_row(reg_no=0, reg_year=0).record
 

@@ -18,10 +18,9 @@ export const previewImport = async (account, { pickedFile, text, signal, onProgr
   return postImport(account, { path, fields: { dryRun: true }, signal, onProgress });
 };
 
-/** Resolves when the server has the cases. They reach the phone in the sync cycle that follows. */
 export const importStagedFile = async (account, { useFileDates, signal, onProgress }) => {
   const result = await postImport(account, { path: getStagedPath(account), fields: { useFileDates }, signal, onProgress });
-  account.sync.syncNow();
+  await account.sync.syncNow();
   return result;
 };
 

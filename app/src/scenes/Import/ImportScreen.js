@@ -13,6 +13,7 @@ import ImportResult from './ImportResult';
 import ImportSourceForm from './ImportSourceForm';
 
 const SOURCE_SCHEMA = object({ text: string().matches(/\S/, 'Paste or type at least one CNR.') });
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 const DISCARD_DIALOG = { title: 'Discard this text?', message: 'Its cases have not been imported.', confirmLabel: 'Discard' };
 
 const ImportScreen = ({ navigation }) => {
@@ -24,8 +25,8 @@ const ImportScreen = ({ navigation }) => {
   const hasText = Boolean(form.formState.dirtyFields.text);
 
   usePreventRemove(!result && (hasText || preview !== null), async ({ data }) => {
-    if (preview) setPreview(null);
-    else if (await requestConfirmation(DISCARD_DIALOG)) navigation.dispatch(data.action);
+    if (preview && BACK_ACTION_TYPES.includes(data.action.type)) setPreview(null);
+    else if (!hasText || (await requestConfirmation(DISCARD_DIALOG))) navigation.dispatch(data.action);
   });
 
   useEffect(() => () => removeStagedFile(account), [account]);
