@@ -37,6 +37,7 @@ test('Get all business stops when the portal refuses, and keeps what it fetched'
   await openCase(phone, 'Waiting for the court record');
   await pressButton(phone, 'Check on eCourts');
   await submitCaptcha(page);
+  await expect(phone.getByText('Up to date with eCourts.')).toBeVisible();
   await pressButton(phone, 'Get all business');
   await page.route(/viewBusiness/, (route) =>
     route.request().postData().includes('03-06-2024') ? route.fulfill({ json: { errormsg: 'Invalid Request' } }) : route.continue()
@@ -85,7 +86,7 @@ test('Check on eCourts goes through the cases that await a date, with Skip', asy
   await updateCourtRecord(cnr, { nextHearing });
   await openApp(page, advocate);
   await phone.getByText('Date awaited 2').click();
-  await phone.getByRole('button', { name: 'Check on eCourts' }).click();
+  await pressButton(phone, 'Check on eCourts');
 
   await pressButton(phone, 'Skip');
   await expect(getPortal(page).getByLabel('CNR number')).toHaveValue(cnr);

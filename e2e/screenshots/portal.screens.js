@@ -73,15 +73,15 @@ test('missing history and a source that is down', async ({ page, phone, advocate
 
 test('date awaited', async ({ page, phone, advocate }) => {
   const longName = 'THE KARNATAKA STATE INDUSTRIAL AND INFRASTRUCTURE DEVELOPMENT CORPORATION LIMITED BY ITS MANAGER';
-  const { cnr } = await addFetchedCase(advocate, { pet_name: longName, nextHearing: getDateFromToday(-1) });
-  await addFetchedCase(advocate, { reg_no: '93', pet_name: 'ಲಕ್ಷ್ಮಿ ದೇವಮ್ಮ', nextHearing: getDateFromToday(-2) });
+  await addFetchedCase(advocate, { pet_name: longName, nextHearing: getDateFromToday(-1) });
+  const { cnr } = await addFetchedCase(advocate, { reg_no: '93', pet_name: 'ಲಕ್ಷ್ಮಿ ದೇವಮ್ಮ', nextHearing: getDateFromToday(-2) });
   await addFetchedCase(advocate, { reg_no: '61', nextHearing: getDateFromToday(-3) });
   await updateCourtRecord(cnr, { nextHearing: getDateFromToday(30) });
   await openApp(page, advocate);
   await phone.getByText('Date awaited 3').click();
   await captureWithText(page, 'Check on eCourts', 'portal-date-awaited');
 
-  await phone.getByRole('button', { name: 'Check on eCourts' }).click();
+  await pressButton(phone, 'Check on eCourts');
   await submitCaptcha(page);
   await captureWithText(page, 'Case 2 of 3', 'portal-date-check');
   await submitCaptcha(page);

@@ -1,6 +1,6 @@
 const { randomUUID } = require('node:crypto');
 const { callApi, createCourtRecord, updateCourtRecord } = require('./server');
-const { test: baseTest } = require('./test');
+const { expect, test: baseTest } = require('./test');
 
 const setCourtSourceEnabled = (isEnabled) => callApi('PUT', '/dev/court-source', { body: { isEnabled } });
 
@@ -21,6 +21,8 @@ const getPortal = (page) => page.frameLocator('iframe[title="Web view"]').last()
 
 /** Types the synthetic portal's CAPTCHA as the advocate would, and submits its form. */
 const submitPortalForm = async (portal, buttonName) => {
+  // The injected script sets this attribute, so the form is ready once it has it.
+  await expect(portal.getByLabel('Enter Captcha')).toHaveAttribute('autocorrect', 'off');
   await portal.getByLabel('Enter Captcha').fill((await portal.locator('#captcha_image').textContent()).trim());
   await portal.getByRole('button', { name: buttonName }).click();
 };

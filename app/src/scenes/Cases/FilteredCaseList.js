@@ -12,7 +12,7 @@ import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { usePagedLimit } from '../../state/usePagedLimit';
 import { useToday } from '../../state/useToday';
 import AwaitedCaseRow from '../Agenda/AwaitedCaseRow';
-import DateCheckBanner from '../Portal/DateCheckBanner';
+import DateCheckButton from '../Portal/DateCheckButton';
 import CaseRow from './CaseRow';
 import { insertSectionHeadings } from './caseSections';
 
@@ -41,7 +41,7 @@ const FilteredCaseList = ({ role, filter, counts }) => {
       testID="case-list"
       items={insertSectionHeadings(cases, counts, today)}
       renderRow={isOwnAwaitedList ? renderAwaitedRow : renderRow}
-      ListHeaderComponent={isOwnAwaitedList ? <DateCheckBanner /> : null}
+      ListHeaderComponent={isOwnAwaitedList ? <DateCheckButton /> : null}
       scrollResetKey={`${role} ${filter}`}
       bottomPadding={ADD_BUTTON_CLEARANCE}
       refreshControl={refreshControl}

@@ -35,7 +35,11 @@ const DateCheckSummary = ({ outcomes }) => {
 
   return (
     <Screen header={<StackHeader title="Checked on eCourts" />}>
-      <CardList items={[...buildSection('Updated', updatedOutcomes), ...buildSection('Still awaited', awaitedOutcomes)]} renderRow={renderRow} />
+      <CardList
+        items={[...buildSection('Updated', updatedOutcomes), ...buildSection('Still awaited', awaitedOutcomes)]}
+        renderRow={renderRow}
+        topPadding={12}
+      />
       <ScreenFooter gutter={12}>
         <Button fill label="Done" onPress={navigation.goBack} />
       </ScreenFooter>

@@ -13,7 +13,7 @@ const describeKeptData = (progress) =>
 
 /** The line above the page, which stays readable after an `error`. */
 const PortalNotice = ({ instruction, error, progress, onRetry }) => {
-  if (!error) return <Notice icon={Keyboard} tone="primary" message={instruction} />;
+  if (!error) return instruction && <Notice icon={Keyboard} tone="primary" message={instruction} />;
   if (error.code === 'cause_list_empty') return <Notice icon={Info} message={error.detail} />;
   return (
     <Notice

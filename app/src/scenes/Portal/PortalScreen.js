@@ -6,18 +6,21 @@ import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import { useBottomInset } from '../../components/useBottomInset';
 import PortalView from './PortalView';
+import { useKeyboardVisibility } from './useKeyboardVisibility';
 
 /** The frame of every use of the portal. `portalViewProps` go to PortalView. */
-const PortalScreen = ({ title = 'eCourts website', subtitle, footer, ...portalViewProps }) => {
+const PortalScreen = ({ title = 'eCourts website', subtitle, instruction = 'Type the CAPTCHA and tap Search.', footer, ...portalViewProps }) => {
   const bottomInset = useBottomInset();
+  // On a small phone the CAPTCHA and its input need all the height that the keyboard leaves.
+  const isKeyboardVisible = useKeyboardVisibility();
   const [reloadCount, setReloadCount] = useState(0);
   const reloadPage = () => setReloadCount(reloadCount + 1);
 
   return (
     <Screen
       header={<CompactHeader title={title} subtitle={subtitle} actions={<IconButton icon={RotateCw} label="Reload page" onPress={reloadPage} />} />}>
-      <PortalView key={reloadCount} onReload={reloadPage} {...portalViewProps} />
-      {footer ?? <Stack style={{ height: bottomInset }} />}
+      <PortalView key={reloadCount} instruction={isKeyboardVisible ? null : instruction} onReload={reloadPage} {...portalViewProps} />
+      {!isKeyboardVisible && (footer ?? <Stack style={{ height: bottomInset }} />)}
     </Screen>
   );
 };

@@ -67,3 +67,14 @@ it('sends the same page again after a network error, without another CAPTCHA', a
 
   expect(await screen.findByText('Up to date with eCourts.')).toBeOnTheScreen();
 });
+
+it('returns to Add case with its usual error when the portal does not know the CNR', async () => {
+  const { fakeApi } = await renderApp({ user: USER_WITHOUT_SOURCE, device: createFakeDevice({ views: { WebView: FakeWebView } }) });
+  fakeApi.setResponse('POST /cases/preview', { status: 404, data: { code: 'cnr_not_found' } });
+  await pressButton('Add case by CNR');
+  fireEvent.changeText(await screen.findByLabelText('CNR number'), 'KAZZ010004482022');
+
+  await postMessage({ ...RESULT_MESSAGE, pageHtml: 'This Case Code does not exists' });
+
+  expect(await screen.findByText('No case found for this CNR')).toBeOnTheScreen();
+});

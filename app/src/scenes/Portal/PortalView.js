@@ -13,7 +13,7 @@ import { usePortalVisit } from './usePortalVisit';
 const CAUSE_LIST_QUERY = '?p=cause_list/index';
 
 /** The portal's search form for `cnr`, or its cause list form without one. */
-const PortalView = ({ cnr = null, instruction = 'Type the CAPTCHA and tap Search. Peshi does the rest.', processVisit, onFinish, onReload }) => {
+const PortalView = ({ cnr = null, instruction, processVisit, onFinish, onReload }) => {
   const { config, views } = useDevice();
   const [isLoaded, setIsLoaded] = useState(false);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
