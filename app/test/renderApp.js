@@ -18,4 +18,7 @@ export const renderApp = async ({ device = createFakeDevice(), ...options } = {}
   return result;
 };
 
-export const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+/** It does not return the handler's promise, which can stay pending for as long as an overlay is open. */
+export const pressControl = async (role, name) => {
+  fireEvent.press(await screen.findByRole(role, { name }));
+};
