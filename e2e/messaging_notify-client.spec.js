@@ -26,7 +26,7 @@ test('a client without an email gets the previewed SMS, which is logged', async 
   expect((await advocate.getCase(courtCase.id)).messages).toMatchObject([{ channel: 'sms', auto: false, status: 'sent' }]);
 });
 
-test('a failed SMS is shown, and the email sent in its place joins it in the history', async ({ page, phone, advocate }) => {
+test('the history shows a failed SMS and the email sent after it', async ({ page, phone, advocate }) => {
   await advocate.sendRequest('PUT', '/me', { name: 'Meera Rao' });
   const courtCase = await advocate.addCase();
   await addClient(advocate, courtCase.id, { email: 'kavitha@example.com' });
@@ -37,6 +37,7 @@ test('a failed SMS is shown, and the email sent in its place joins it in the his
   await pressButton(phone, 'Notify client');
   await pressButton(phone, 'Send');
   await expect(phone.getByText('SMS failed', { exact: true })).toBeVisible();
+  await expect(phone.getByRole('button', { name: 'Send again' })).toBeVisible();
   await openTab(phone, 'Email');
   await pressButton(phone, 'Send');
   await pressButton(phone, 'History');

@@ -73,6 +73,14 @@ describe('NotifyClientSheet', () => {
     expect(screen.getByRole('tab', { name: 'Email' })).toBeDisabled();
   });
 
+  it('opens the client’s form to add an email', async () => {
+    await openSheet();
+
+    await pressControl('button', 'Add email');
+
+    expect(await screen.findByDisplayValue('Lakshmi Devi')).toBeOnTheScreen();
+  });
+
   it('disables Send offline and gives the reason', async () => {
     const { device } = await openSheet();
 
