@@ -31,6 +31,7 @@ CHANGED_DATE_CNR = "KAMS010009352023"
 STALE_CNR = "KAMS030006112025"
 MASKED_CNR = "KAMS040021072025"
 HEARD_TODAY_CNR = "KAMS020001962025"
+DATE_CONFLICT_CNR = "KAMS010004162025"
 SHARED_CNRS = ["KAMS030008852025", "KAMS020064322024"]
 NOTES_BY_CNR = {
     "KAMS020044812022": "Carry the original sale deed. Prepare PW1 on the 2019 payments.",
@@ -102,6 +103,7 @@ def _add_diary_states(case_ids: dict[str, uuid.UUID]) -> None:
         case.remarks = "Call only after 6 pm. Interim maintenance is two months in arrears."
     _add_adjournment(case_ids[MASKED_CNR], Adjournment.Kind.HEARD, "Mediation", day_offset=-2, next_day_offset=5)
     _add_adjournment(case_ids[HEARD_TODAY_CNR], Adjournment.Kind.HEARD, "Arguments", day_offset=0, next_day_offset=23)
+    _add_adjournment(case_ids[DATE_CONFLICT_CNR], Adjournment.Kind.MOVED, "Arguments", day_offset=-1, next_day_offset=9)
 
 
 def _add_manual_case(owner: User) -> None:
