@@ -3,12 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import AppText from './AppText';
 import OverlayFrame from './OverlayFrame';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useSwipeDown } from './useSwipeDown';
 
 /** A bottom sheet for a short task: the root of a component opened with `useOpenOverlay`. The children scroll above `footer`. */
 const Sheet = ({ title, subtitle, footer, gap = 16, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const swipeHandlers = useSwipeDown(() => onClose());
+  const scrollProps = useFocusedInputScroll();
   const contentStyle = { gap, paddingHorizontal: 20, paddingBottom: 4 };
 
   return (
@@ -25,7 +27,7 @@ const Sheet = ({ title, subtitle, footer, gap = 16, onClose, children }) => {
             </AppText>
           )}
         </Head>
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={contentStyle}>
+        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={contentStyle} {...scrollProps}>
           {children}
         </ScrollView>
         {footer && <Footer>{footer}</Footer>}
