@@ -31,7 +31,11 @@ def check_file_size(size_bytes: int) -> None:
 
 def is_file_stored(key: str | None) -> bool:
     """The database can refer to a file that the storage lacks, after either was restored from a backup."""
-    return key is not None and default_storage.exists(key)
+    try:
+        # S3Storage.exists() builds a boto3 session per thread, and under ASGI every request has a new thread.
+        return key is not None and default_storage.size(key) > 0
+    except FileNotFoundError:
+        return False
 
 
 @contextmanager

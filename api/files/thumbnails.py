@@ -21,7 +21,8 @@ def build_thumbnail(source: File) -> File | None:
                 return None
             ImageOps.exif_transpose(image, in_place=True)
             square = ImageOps.fit(image, THUMBNAIL_SIZE).convert("RGBA")
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError):
+    except Exception:
+        # Besides OSError, Pillow raises IndexError, KeyError, TypeError and struct.error for malformed metadata.
         return None
     thumbnail = Image.new("RGB", THUMBNAIL_SIZE, "white")
     thumbnail.paste(square, mask=square)

@@ -15,6 +15,8 @@ STORAGES: dict[str, dict[str, Any]] = {
 }
 
 if _bucket_name := _env.str("S3_BUCKET", ""):
+    from boto3.s3.transfer import TransferConfig
+
     # The backend reads AWS_ACCESS_KEY_ID and AWS_SECRET_ACCESS_KEY from the environment.
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
@@ -24,5 +26,7 @@ if _bucket_name := _env.str("S3_BUCKET", ""):
             "region_name": _env.str("S3_REGION", None),
             # By default an opened object is held in memory, however large it is.
             "max_memory_size": 1024 * 1024,
+            # A multipart transfer holds its parts in memory. No stored file reaches this threshold.
+            "transfer_config": TransferConfig(multipart_threshold=32 * 1024 * 1024, use_threads=False),
         },
     }

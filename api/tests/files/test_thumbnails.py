@@ -55,3 +55,12 @@ def test_undecodable_upload_is_stored_without_a_thumbnail(api_client, case, cont
 
     assert attachment["thumbnailKey"] is None
     assert download_file(api_client, attachment["storageKey"]) == content
+
+
+def test_photo_with_malformed_exif_is_stored(api_client, case):
+    # Orientation 6, and XResolution as the text "abc" instead of a rational number.
+    entries = bytes.fromhex("0112 0003 00000001 00060000  011a 0002 00000004 61626300")
+    exif = b"Exif\0\0MM\0*\0\0\0\x08\0\x02" + entries + bytes(4)
+    content = encode_image(Image.new("RGB", (40, 30)), "JPEG", exif=exif)
+
+    assert post_attachment(api_client, case, name="Site.jpg", content=content, mime="image/jpeg").status_code == 201
