@@ -8,7 +8,7 @@ export const useLocalFile = (fileId, loadFile) => {
   const { isOnline } = useSyncStatus();
   const [progress, setProgress] = useState(0);
   const queryKey = ['localFile', fileId];
-  const { data, error, refetch } = useQuery({
+  const { data, dataUpdatedAt, error, refetch } = useQuery({
     queryKey,
     queryFn: ({ signal }) => {
       setProgress(0);
@@ -21,5 +21,5 @@ export const useLocalFile = (fileId, loadFile) => {
     if (shouldDownload) refetch({ cancelRefetch: false });
   }, [shouldDownload, refetch]);
 
-  return { path: data, progress, error, reload: () => queryClient.resetQueries({ queryKey }) };
+  return { path: data, loadedAt: dataUpdatedAt, progress, error, reload: () => queryClient.resetQueries({ queryKey }) };
 };

@@ -22,7 +22,7 @@ const AttachmentViewer = ({ attachment }) => {
     account.device.files.open(file.path, mime).catch(() => showToast('No app on this phone opens this kind of file.', { isError: true }));
 
   const fallback = (
-    <EmptyState icon={ExternalLink} title="Peshi can’t show this file" message="It is on this phone, so another app can open it.">
+    <EmptyState icon={ExternalLink} title="Peshi can’t show this file" message="It is saved on this phone.">
       <Button label="Open in another app" onPress={openInAnotherApp} />
     </EmptyState>
   );

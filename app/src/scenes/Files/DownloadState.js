@@ -23,7 +23,7 @@ const DownloadState = ({ file: { progress, error, reload } }) => {
   }
   if (error) return <ErrorState title="It couldn’t be downloaded" error={error} onRetry={reload} />;
   return (
-    <EmptyState icon={Download} title={progress > 0 ? 'Downloading' : 'Opening'} message="It stays on this phone, so it opens offline next time.">
+    <EmptyState icon={Download} title={progress > 0 ? 'Downloading' : 'Opening'} message="Next time it opens offline too.">
       {progress > 0 ? (
         <>
           <ProgressBar label="Downloading" progress={progress} />

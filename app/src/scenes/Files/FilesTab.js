@@ -23,7 +23,7 @@ const FilesTab = ({ courtCase }) => {
     if (attachments.length === 0) {
       const message = isOwner
         ? 'Keep the plaint, deeds and photos of the order sheet with the case, up to 25 MB each.'
-        : `Files that ${courtCase.ownerName} adds to this case appear here.`;
+        : `Files that ${courtCase.ownerName} adds appear here.`;
       return <EmptyState icon={Paperclip} title="No files yet" message={message} refreshControl={refreshControl} />;
     }
     return <CardList items={attachments} renderRow={renderRow} topPadding={12} refreshControl={refreshControl} />;

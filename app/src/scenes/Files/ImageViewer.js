@@ -21,7 +21,8 @@ const ImageViewer = ({ path, name, fallback }) => {
       <Viewport onLayout={handleLayout}>
         {uri && (
           <Picture
-            alt={name}
+            accessible
+            aria-label={name}
             source={{ uri }}
             resizeMode="contain"
             resizeMethod="resize"

@@ -39,7 +39,7 @@ const FilteredJudgmentList = ({ filter }) => {
       items={insertMonthHeadings(judgments)}
       renderRow={renderRow}
       scrollResetKey={filter}
-      topPadding={12}
+      topPadding={8}
       refreshControl={refreshControl}
       onEndReached={() => loadMore(judgments.length)}
     />

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import DownloadState from '../Files/DownloadState';
+import OrderNotUploaded from '../Portal/OrderNotUploaded';
 
 const SOURCE_ERROR_CODES = ['source_not_configured', 'source_unavailable', 'too_many_fetches'];
 
@@ -11,17 +11,7 @@ const JudgmentDownloadState = ({ file, caseId, judgmentId }) => {
   const navigation = useNavigation();
   const errorCode = file.error?.code;
 
-  if (errorCode === 'order_not_uploaded') {
-    return (
-      <EmptyState
-        icon={Clock}
-        tone="warning"
-        title="Not uploaded by the court yet"
-        message="The order is listed, but its PDF can take a few days to follow.">
-        <Button label="Check again" variant="soft" onPress={file.reload} />
-      </EmptyState>
-    );
-  }
+  if (errorCode === 'order_not_uploaded') return <OrderNotUploaded onRetry={file.reload} />;
   if (SOURCE_ERROR_CODES.includes(errorCode)) {
     return (
       <EmptyState
