@@ -7,9 +7,11 @@ const parseRecord = (row) => ({ ...JSON.parse(row.data), caseId: row.case_id });
 
 /** Returns the judgments of one case or of all, newest first, each with `isOnPhone` and with the list row of its case as `courtCase`. */
 export const listJudgments = async (database, { kind = null, caseId = null, limit = NO_LIMIT }) => {
+  // An OR would keep SQLite from using the index on case_id.
+  const caseCondition = caseId ? 'case_id = ?2' : '?2 IS NULL';
   const rows = await database.query(
     `SELECT case_id, data, header, data ->> 'id' IN (SELECT id FROM local_files) AS is_on_phone FROM judgments JOIN cases ON id = case_id
-    WHERE (?1 IS NULL OR data ->> 'kind' = ?1) AND (?2 IS NULL OR case_id = ?2)
+    WHERE (?1 IS NULL OR data ->> 'kind' = ?1) AND ${caseCondition}
     ORDER BY data ->> 'date' DESC, case_id, data ->> 'sourceRef' LIMIT ?3`,
     [kind, caseId, limit]
   );
