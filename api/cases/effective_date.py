@@ -14,7 +14,9 @@ class EffectiveDates(NamedTuple):
 
 
 def find_latest_adjournment(case: Case) -> Adjournment | None:
-    return case.adjournments.filter(is_deleted=False).order_by("hearing_date").last()
+    # Filtering in Python lets a bulk write use prefetched rows.
+    adjournments = [adjournment for adjournment in case.adjournments.all() if not adjournment.is_deleted]
+    return max(adjournments, key=lambda adjournment: adjournment.hearing_date, default=None)
 
 
 def compute_effective_dates(case: Case) -> EffectiveDates:

@@ -21,7 +21,6 @@ from courts.records import CourtRecord
 class RecordOrigin(enum.Enum):
     COURT_SOURCE = enum.auto()
     PORTAL_PAGE = enum.auto()
-    IMPORT = enum.auto()
 
 
 @transaction.atomic
@@ -29,20 +28,15 @@ def merge_court_record(case_id: UUID, record: CourtRecord, origin: RecordOrigin)
     """Merge `record` into one case. Return the change to announce, which `court_date_changed` carries too."""
     with write_case(case_id) as case:
         previous_date, was_disposed = case.next_hearing, case.is_disposed
-        is_silent = origin is RecordOrigin.IMPORT or not case.is_court_confirmed
+        # The first contact with the court corrects imported or typed values, which is not a date change.
+        is_silent = not case.is_court_confirmed
 
         if not record.is_header_only:
             _merge_history(case, record, origin)
-        elif is_header_changed(case, record):
-            case.record_due_at = timezone.now()
-        merge_header(case, record)
-        _resolve_confirmed_adjournment(case, previous_date)
-        # An export has no timestamp, so it cannot show that a case with court data is current.
-        if origin is not RecordOrigin.IMPORT or case.last_synced_at is None:
-            _mark_synced(case)
-        if origin is not RecordOrigin.IMPORT:
-            case.is_court_confirmed = True
-            case.status_checked_at = case.last_synced_at
+        _apply_header(case, record)
+        _mark_synced(case)
+        case.is_court_confirmed = True
+        case.status_checked_at = case.last_synced_at
 
         has_changed = case.next_hearing != previous_date or (case.is_disposed and not was_disposed)
         change = _record_date_change(case, previous_date) if has_changed and not is_silent else None
@@ -51,12 +45,28 @@ def merge_court_record(case_id: UUID, record: CourtRecord, origin: RecordOrigin)
     return change
 
 
+def merge_imported_record(case: Case, record: CourtRecord) -> None:
+    """Merge the header of `record` into a case that `write_cases` yielded. An import announces nothing."""
+    _apply_header(case, record)
+    # An export has no timestamp, so it cannot show that a case with court data is current.
+    if case.last_synced_at is None:
+        _mark_synced(case)
+
+
 def build_imported_case(owner_id: UUID, record: CourtRecord) -> Case:
     """Return an unsaved case with the header of `record`, for `insert_cases`."""
     case = Case(owner_id=owner_id, cnr=record.cnr)
     merge_header(case, record)
     _mark_synced(case)
     return case
+
+
+def _apply_header(case: Case, record: CourtRecord) -> None:
+    previous_date = case.next_hearing
+    if record.is_header_only and is_header_changed(case, record):
+        case.record_due_at = timezone.now()
+    merge_header(case, record)
+    _resolve_confirmed_adjournment(case, previous_date)
 
 
 def _merge_history(case: Case, record: CourtRecord, origin: RecordOrigin) -> None:

@@ -7,9 +7,10 @@ and a cursor cannot skip one.
 from collections.abc import Collection, Iterator, Sequence
 from contextlib import contextmanager
 from itertools import groupby
+from typing import Any
 from uuid import UUID
 
-from django.db import transaction
+from django.db import models, transaction
 from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
@@ -59,18 +60,24 @@ def insert_cases(owner_id: UUID, cases: Sequence[Case]) -> None:
     send_after_commit(cases_changed, user_ids=frozenset([owner_id]))
 
 
-@transaction.atomic
+@contextmanager
+def write_cases(case_ids: Collection[UUID]) -> Iterator[list[Case]]:
+    """`write_case` in bulk, for changes that add or remove no reader. A deleted case is omitted."""
+    with _lock_and_publish(case_ids) as locked_cases:
+        cases = list(locked_cases.prefetch_related("adjournments"))
+        yield cases
+        for case in cases:
+            case.effective_next_hearing, case.conflicting_next_hearing = compute_effective_dates(case)
+        _update_rows(Case, cases, [field.name for field in Case._meta.fields if not field.primary_key])
+
+
 def update_sync_state(case_ids: Collection[UUID], sync_error: Case.SyncError) -> None:
-    """Record for many cases the outcome of a court check that changed none of their other fields."""
-    # As in `write_case`, every case is locked before the first counter.
-    locked_cases = Case.objects.filter(id__in=case_ids).select_for_update().order_by("id")
-    locked_ids = list(locked_cases.values_list("id", flat=True))
-    cases = Case.objects.filter(id__in=locked_ids)
-    if sync_error:
-        cases.update(sync_state=Case.SyncState.ERROR, sync_error=sync_error)
-    else:
-        cases.update(sync_state=Case.SyncState.SYNCED, sync_error=sync_error, last_synced_at=timezone.now())
-    _publish_accesses(list(CaseAccess.objects.filter(case_id__in=locked_ids, is_removed=False).order_by("user_id")))
+    """Record the outcome of a court check that changed no other field."""
+    with _lock_and_publish(case_ids) as cases:
+        if sync_error:
+            cases.update(sync_state=Case.SyncState.ERROR, sync_error=sync_error)
+        else:
+            cases.update(sync_state=Case.SyncState.SYNCED, sync_error=sync_error, last_synced_at=timezone.now())
 
 
 def get_reader_ids(case_id: UUID) -> frozenset[UUID]:
@@ -84,15 +91,25 @@ def _publish_change(case_id: UUID, user_ids: frozenset[UUID]) -> None:
     send_after_commit(cases_changed, user_ids=user_ids)
 
 
-def _publish_accesses(accesses: list[CaseAccess]) -> None:
-    """Give new revisions to `accesses`, which must be in ascending order of `user_id`."""
-    for user_id, group in groupby(accesses, key=lambda access: access.user_id):
-        user_accesses = list(group)
-        for revision, access in enumerate(user_accesses, start=_reserve_revisions(user_id, len(user_accesses))):
-            access.revision = revision
-    # An upsert is several times faster than the CASE expression of `bulk_update`.
-    CaseAccess.objects.bulk_create(accesses, update_conflicts=True, unique_fields=["id"], update_fields=["revision"])
-    send_after_commit(cases_changed, user_ids=frozenset(access.user_id for access in accesses))
+@contextmanager
+def _lock_and_publish(case_ids: Collection[UUID]) -> Iterator[models.QuerySet[Case]]:
+    """Lock all the cases before the first counter, both in ascending order, which cannot deadlock with `write_case`."""
+    with transaction.atomic():
+        locked_cases = Case.objects.filter(id__in=case_ids).select_for_update().order_by("id")
+        locked_ids = list(locked_cases.values_list("id", flat=True))
+        yield Case.objects.filter(id__in=locked_ids)
+        accesses = list(CaseAccess.objects.filter(case_id__in=locked_ids, is_removed=False).order_by("user_id"))
+        for user_id, group in groupby(accesses, key=lambda access: access.user_id):
+            user_accesses = list(group)
+            for revision, access in enumerate(user_accesses, start=_reserve_revisions(user_id, len(user_accesses))):
+                access.revision = revision
+        _update_rows(CaseAccess, accesses, ["revision"])
+        send_after_commit(cases_changed, user_ids=frozenset(access.user_id for access in accesses))
+
+
+def _update_rows(model: type[Any], rows: Sequence[models.Model], field_names: list[str]) -> None:
+    # An upsert avoids the CASE expression per field that makes `bulk_update` slow.
+    model.objects.bulk_create(rows, update_conflicts=True, unique_fields=["id"], update_fields=field_names)
 
 
 def _reserve_revisions(user_id: UUID, revision_count: int) -> int:

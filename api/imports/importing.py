@@ -1,19 +1,22 @@
 """Applies parsed rows to the cases of one owner."""
 
+import copy
 from dataclasses import dataclass
 from datetime import date
 
 from django.db import IntegrityError, transaction
 
 from accounts.models import User
-from cases.merge import RecordOrigin, build_imported_case, merge_court_record
-from cases.merge_fields import fill_blank_fields, is_header_changed, is_record_outdated, is_schedule_different
+from cases.merge import build_imported_case, merge_imported_record
+from cases.merge_fields import fill_blank_fields, is_record_outdated, is_schedule_different
 from cases.models import Case
-from cases.writes import insert_cases, write_case
+from cases.writes import insert_cases, write_cases
 from config.errors import ApiError
 from courts.records import CourtRecord
 from imports.parsing import parse_import_file
 from imports.rows import CaseRow, RejectedRow
+
+UPDATE_BATCH_SIZE = 250
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -49,8 +52,7 @@ def import_file(owner: User, content: bytes, *, dry_run: bool = False, use_file_
     comparisons = [_compare_row(cases_by_cnr[row.cnr], row) for row in rows if row.cnr in cases_by_cnr]
     updates = [item for item in comparisons if item.has_changes or (item.is_conflict and use_file_dates)]
     if not dry_run:
-        for update in updates:
-            _update_case(update, use_file_dates)
+        _update_cases(updates, use_file_dates)
     return ImportResult(
         created_count=len(new_rows),
         updated_count=len(updates),
@@ -80,33 +82,39 @@ def _build_case(owner: User, row: CaseRow) -> Case:
 
 
 def _compare_row(case: Case, row: CaseRow) -> Comparison:
-    record = row.record
-    is_conflict = record is not None and _is_conflict(case, record)
-    has_newer_header = record is not None and _is_record_newer(case, record) and is_header_changed(case, record)
-    has_changes = has_newer_header or _fill_blanks(case, row)
-    return Comparison(case=case, row=row, is_conflict=is_conflict, has_changes=has_changes)
+    return Comparison(
+        case=case,
+        row=row,
+        is_conflict=row.record is not None and _is_conflict(case, row.record),
+        has_changes=_has_changes(case, row),
+    )
 
 
-@transaction.atomic
-def _update_case(comparison: Comparison, use_file_dates: bool) -> None:
-    # A refresh or a deletion can have followed the comparison, so the rules apply again under the lock.
-    case = Case.objects.select_for_update().filter(id=comparison.case.id, cnr=comparison.row.cnr).first()
-    if case is None:
+def _has_changes(case: Case, row: CaseRow) -> bool:
+    if row.note and not case.remarks:
+        return True
+    if row.record is None:
+        return False
+    return _is_record_newer(case, row.record) or fill_blank_fields(copy.copy(case), row.record)
+
+
+def _update_cases(updates: list[Comparison], use_file_dates: bool) -> None:
+    for start_index in range(0, len(updates), UPDATE_BATCH_SIZE):
+        rows_by_id = {update.case.id: update.row for update in updates[start_index : start_index + UPDATE_BATCH_SIZE]}
+        with write_cases(rows_by_id.keys()) as cases:
+            for case in cases:
+                _apply_row(case, rows_by_id[case.id], use_file_dates)
+
+
+def _apply_row(case: Case, row: CaseRow, use_file_dates: bool) -> None:
+    """Apply the rules again to the locked `case`, since a refresh or an edit can have followed the comparison."""
+    case.remarks = case.remarks or row.note
+    if row.record is None:
         return
-    record = comparison.row.record
-    if _fill_blanks(case, comparison.row):
-        with write_case(case.id) as stored_case:
-            _fill_blanks(stored_case, comparison.row)
-    if record and (_is_record_newer(case, record) or (use_file_dates and _is_conflict(case, record))):
-        merge_court_record(case.id, record, RecordOrigin.IMPORT)
-
-
-def _fill_blanks(case: Case, row: CaseRow) -> bool:
-    """Fill the blank descriptive fields and remarks of `case` in memory. Return whether any was filled."""
-    has_new_remarks = bool(row.note) and not case.remarks
-    if has_new_remarks:
-        case.remarks = row.note
-    return (row.record is not None and fill_blank_fields(case, row.record)) or has_new_remarks
+    if _is_record_newer(case, row.record) or (use_file_dates and _is_conflict(case, row.record)):
+        merge_imported_record(case, row.record)
+    else:
+        fill_blank_fields(case, row.record)
 
 
 def _is_record_newer(case: Case, record: CourtRecord) -> bool:

@@ -5,7 +5,13 @@ import pytest
 
 from cases.models import Case
 from imports.importing import import_file
-from tests.cases.factories import CaseFactory, ClientFactory, HearingNoteFactory, add_fellow_advocate
+from tests.cases.factories import (
+    AdjournmentFactory,
+    CaseFactory,
+    ClientFactory,
+    HearingNoteFactory,
+    add_fellow_advocate,
+)
 from tests.concurrency import call_concurrently
 from tests.imports.files import CNR, OTHER_CNR, build_entry, build_my_cases, post_import
 
@@ -71,6 +77,24 @@ def test_newer_file_moves_the_date_without_push_or_badge(api_client, case, sent_
     post_import(api_client, build_my_cases(build_entry(**NEWER_DATES)))
 
     assert (Case.objects.get().next_hearing, case.accesses.get().date_changed, sent_pushes) == (MARCH_3, False, [])
+
+
+def test_imported_date_confirms_the_advocates_date(api_client, case):
+    AdjournmentFactory(case=case, hearing_date=FEBRUARY_10, next_date=MARCH_3)
+
+    post_import(api_client, build_my_cases(build_entry(**NEWER_DATES)))
+
+    assert case.adjournments.get().is_resolved
+
+
+def test_update_reaches_a_fellow_advocate(api_client, case, create_api_client):
+    fellow_client = create_api_client(add_fellow_advocate(case))
+    cursor = fellow_client.get("/cases").json()["cursor"]
+
+    post_import(api_client, build_my_cases(build_entry(**NEWER_DATES)))
+
+    (pulled_case,) = fellow_client.get("/cases", {"since": cursor}).json()["cases"]
+    assert pulled_case["effectiveNextHearing"] == "2025-03-03"
 
 
 def test_older_file_does_not_undo_a_newer_date(api_client, case):

@@ -48,8 +48,9 @@ def test_long_list_ends_with_omitted_count(user, sent_pushes):
 
 
 def test_disposed_case_with_leftover_date_sends_nothing(sent_pushes):
-    case = CaseFactory(next_hearing=TODAY)
-    merge_court_record(case.id, CourtRecord(cnr=case.cnr, status="disposed", next_hearing=TODAY), RecordOrigin.IMPORT)
+    case = CaseFactory(next_hearing=TODAY, is_court_confirmed=False)
+    record = CourtRecord(cnr=case.cnr, status="disposed", next_hearing=TODAY)
+    merge_court_record(case.id, record, RecordOrigin.COURT_SOURCE)
 
     run_job()
 
