@@ -10,14 +10,14 @@ import Stack from '../../components/Stack';
 
 const EXPORT_STEPS = [
   'Open the eCourts Services app and its menu.',
-  'Tap Export, and save the file on this phone.',
+  'Tap Export to save My Cases as a file on this phone.',
   'Come back and choose that file. It is called myCases.txt.',
 ];
 
 const FileInstructions = () => (
   <Stack gap={12}>
     <RowGroup>
-      <ListRow leading={<IconTile icon={Smartphone} />} title="From the eCourts app" subtitle="All of My Cases, with parties, dates and your notes" />
+      <ListRow leading={<IconTile icon={Smartphone} />} title="From the eCourts app" subtitle="With parties, dates and your notes" />
       <Card>
         <Stack gap={12} role="list">
           {EXPORT_STEPS.map((step, index) => (
@@ -35,9 +35,9 @@ const FileInstructions = () => (
         </Stack>
       </Card>
     </RowGroup>
-    <ListRow leading={<IconTile icon={Table} />} title="From your own list" subtitle="Any Excel, CSV or text file with CNRs, in any column" />
+    <ListRow leading={<IconTile icon={Table} />} title="From your own list" subtitle="Any Excel, CSV or text file with CNRs" />
     <AppText variant="small" color="textMuted" align="center">
-      You see what will change first. Your notes, clients and remarks are never overwritten.
+      You see the counts before importing. Your notes, clients and remarks are never overwritten.
     </AppText>
   </Stack>
 );

@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -11,6 +12,7 @@ import { useAccount } from '../../state/session';
 import { formatCount } from '../../utils/text';
 import DateConflictCard from './DateConflictCard';
 import ImportCounts from './ImportCounts';
+import ImportSummary from './ImportSummary';
 import RejectedRowCard, { buildRejectedItems } from './RejectedRowCard';
 import UploadFooter from './UploadFooter';
 import { useUpload } from './useUpload';
@@ -27,6 +29,8 @@ const ImportPreview = ({ preview, onBack, onImported }) => {
   const upload = useUpload(async (options) => onImported(await importStagedFile(account, options)));
   const counts = getPreviewCounts(preview, { useFileDates });
   const changedCount = counts.createdCount + counts.updatedCount;
+  const items = [...buildConflictItems(preview.dateConflicts), ...buildRejectedItems(preview.rejectedRows)];
+  const message = changedCount > 0 ? 'Nothing changes until you import.' : 'There is nothing to add or update.';
 
   const renderRow = ({ conflict, rejectedRow }) => {
     if (conflict) return <DateConflictCard conflict={conflict} useFileDates={useFileDates} />;
@@ -43,15 +47,18 @@ const ImportPreview = ({ preview, onBack, onImported }) => {
   return (
     <>
       <CardList
-        items={[...buildConflictItems(preview.dateConflicts), ...buildRejectedItems(preview.rejectedRows)]}
+        items={items}
         renderRow={renderRow}
         topPadding={12}
         ListHeaderComponent={
           <Stack gap={8}>
+            {items.length === 0 && <ImportSummary icon={Download} title="Ready to import" message={message} />}
             <ImportCounts counts={counts} rejectedCount={preview.rejectedRows.length} />
-            <AppText variant="small" color="textMuted" align="center">
-              {changedCount > 0 ? 'Nothing changes until you import.' : 'There is nothing to add or update.'}
-            </AppText>
+            {items.length > 0 && (
+              <AppText variant="small" color="textMuted" align="center">
+                {message}
+              </AppText>
+            )}
           </Stack>
         }
       />

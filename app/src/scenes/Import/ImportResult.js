@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
-import styled from 'styled-components/native';
-import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import CardList from '../../components/CardList';
-import PagePicture from '../../components/PagePicture';
 import ScreenFooter from '../../components/ScreenFooter';
 import { useUser } from '../../state/session';
 import { formatCount } from '../../utils/text';
 import ImportCounts from './ImportCounts';
+import ImportSummary from './ImportSummary';
 import RejectedRowCard, { buildRejectedItems } from './RejectedRowCard';
 
 const describeResult = ({ createdCount, updatedCount }, hasCourtSource) => {
@@ -30,17 +28,10 @@ const ImportResult = ({ result }) => {
       <CardList
         items={buildRejectedItems(result.rejectedRows)}
         renderRow={({ rejectedRow }) => <RejectedRowCard rejectedRow={rejectedRow} />}
+        topPadding={12}
         ListHeaderComponent={
           <>
-            <Summary>
-              <PagePicture icon={Check} />
-              <AppText variant="heading" align="center" role="heading">
-                {title}
-              </AppText>
-              <AppText color="textMuted" align="center">
-                {message}
-              </AppText>
-            </Summary>
+            <ImportSummary icon={Check} title={title} message={message} />
             <ImportCounts counts={result} rejectedCount={result.rejectedRows.length} />
           </>
         }
@@ -51,11 +42,5 @@ const ImportResult = ({ result }) => {
     </>
   );
 };
-
-const Summary = styled.View`
-  align-items: center;
-  gap: 12px;
-  padding: 24px 8px 20px;
-`;
 
 export default ImportResult;

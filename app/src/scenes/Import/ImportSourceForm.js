@@ -54,7 +54,7 @@ const ImportSourceForm = ({ form: { control, handleSubmit }, onPreview }) => {
             control={control}
             name="text"
             label="Text with CNRs"
-            placeholder={'KAMS020004482022\nKAMS03-001207-2024'}
+            placeholder="Paste or type here…"
             hint="A list, a message or an email. Peshi picks out the CNRs."
             autoCapitalize="characters"
             autoCorrect={false}
