@@ -41,10 +41,14 @@ const ListedCaseSummary = ({ courtCase, date }) => {
           </AppText>
           {stage && ` · ${stage}`}
         </Reference>
-        {badge && <Badge {...badge} />}
+        {badge && (
+          <BadgeFrame>
+            <Badge {...badge} />
+          </BadgeFrame>
+        )}
       </Stack>
       <PartiesLine courtCase={courtCase} />
-      <CourtLine court={courtCase.court} detail={formatOwnership(courtCase)} />
+      <CourtLine court={courtCase.court || courtCase.establishment} detail={formatOwnership(courtCase)} />
       {hasNamedParty(courtCase) && Boolean(courtCase.label) && (
         <AppText variant="small" color="textMuted" numberOfLines={1}>
           {courtCase.label}
@@ -61,6 +65,11 @@ const ListedCaseSummary = ({ courtCase, date }) => {
 
 const Reference = styled(AppText)`
   flex: 1;
+`;
+
+// A long badge is shortened before the case number is.
+const BadgeFrame = styled.View`
+  max-width: 48%;
 `;
 
 export default ListedCaseSummary;
