@@ -5,6 +5,7 @@ from django.conf import settings
 from django.core.mail import EmailMultiAlternatives
 from django.template.loader import render_to_string
 
+from config.database import release_database_connection
 from config.errors import ApiError
 
 logger = logging.getLogger(__name__)
@@ -28,6 +29,7 @@ def send_email(
         reply_to=[reply_to] if reply_to else None,
     )
     message.attach_alternative(render_to_string(f"{template_name}.html", template_context), "text/html")
+    release_database_connection()
     try:
         message.send()
     except (OSError, ValueError) as error:

@@ -22,9 +22,6 @@ def send_sign_in_code(email: str) -> None:
     """Email a new code, which replaces every earlier code for `email`."""
     sign_in_code = _reserve_code(email)
     code = f"{secrets.randbelow(1_000_000):06d}"
-    if not connection.in_atomic_block:
-        # Returns the connection to the pool, which a slow SMTP server would otherwise exhaust.
-        connection.close()
     try:
         send_email(
             to=email,

@@ -1,5 +1,6 @@
 from django.http import HttpRequest, HttpResponseBase
 from django.middleware.gzip import GZipMiddleware
+from django.utils.deprecation import MiddlewareMixin
 
 
 class BufferedGZipMiddleware(GZipMiddleware):
@@ -9,3 +10,11 @@ class BufferedGZipMiddleware(GZipMiddleware):
         if response.streaming:
             return response
         return super().process_response(request, response)
+
+
+class NoStoreMiddleware(MiddlewareMixin):
+    """Keeps responses out of the phone's HTTP cache, which sign-out does not clear."""
+
+    def process_response(self, request: HttpRequest, response: HttpResponseBase) -> HttpResponseBase:
+        response.setdefault("Cache-Control", "no-store")
+        return response

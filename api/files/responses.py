@@ -3,9 +3,9 @@ from collections.abc import AsyncIterator
 from asgiref.sync import sync_to_async
 from django.core.files import File
 from django.core.files.storage import default_storage
-from django.db import connection
 from django.http import FileResponse
 
+from config.database import release_database_connection
 from config.errors import ApiError
 from files.attachments import BINARY_MIME
 from files.storage import is_file_stored
@@ -24,7 +24,7 @@ def check_file_exists(stored_file: StoredFile) -> None:
 
 def build_download_response(stored_file: StoredFile) -> FileResponse:
     check_file_exists(stored_file)
-    _release_database_connection()
+    release_database_connection()
     file = default_storage.open(stored_file.key)
     response = FileResponse(
         file,
@@ -36,12 +36,6 @@ def build_download_response(stored_file: StoredFile) -> FileResponse:
     # Under ASGI, Django reads a synchronous iterator whole into memory before it sends the first byte.
     response.streaming_content = _read_chunks(file)
     return response
-
-
-def _release_database_connection() -> None:
-    """Django otherwise holds it until the last byte is sent, so a few slow downloads would exhaust the pool."""
-    if not connection.in_atomic_block:
-        connection.close()
 
 
 async def _read_chunks(file: File) -> AsyncIterator[bytes]:

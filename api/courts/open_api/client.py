@@ -7,6 +7,7 @@ import httpx
 import redis
 from django.conf import settings
 
+from config.database import release_database_connection
 from courts.cleaning import clean_number
 from courts.errors import ParseError, QuotaExceededError, SourceUnavailableError
 from courts.open_api.encryption import encrypt_text, sign_text
@@ -37,6 +38,9 @@ class OpenApiClient:
 
     def call_endpoint(self, endpoint: Endpoint, parameters: dict[str, str], priority: Priority) -> object:
         """Return the decrypted JSON payload. The gateway requires `parameters` in its specification's order."""
+        # A background run keeps its connection, which holds its advisory lock.
+        if priority is Priority.ON_DEMAND:
+            release_database_connection()
         plaintext = "|".join(f"{name}={value}" for name, value in parameters.items())
         token = self._get_token()
         response = self._send_call(endpoint, plaintext, token, priority)

@@ -1,6 +1,7 @@
 import httpx
 from django.conf import settings
 
+from config.database import release_database_connection
 from messaging.errors import GatewayError
 from messaging.whatsapp.gateway import Contact
 
@@ -10,6 +11,7 @@ TIMEOUT_SECONDS = 5
 class CloudApiGateway:
     def send_text(self, contact: Contact, text: str) -> None:
         address = {"to": contact.phone_number} if contact.phone_number else {"recipient": contact.user_id}
+        release_database_connection()
         try:
             response = httpx.post(
                 f"{settings.WHATSAPP_API_URL.rstrip('/')}/{settings.WHATSAPP_PHONE_NUMBER_ID}/messages",

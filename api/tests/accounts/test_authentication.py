@@ -1,4 +1,7 @@
+from datetime import timedelta
+
 import pytest
+from django.utils import timezone
 from rest_framework_simplejwt.backends import TokenBackend
 from rest_framework_simplejwt.tokens import AccessToken
 
@@ -18,6 +21,14 @@ def test_rejects_token_signed_with_another_key(user):
     token = TokenBackend("HS256", signing_key="k" * 32).encode(payload)
 
     assert find_device_session(token) is None
+
+
+def test_rejects_expired_token(api_client, time_machine):
+    time_machine.move_to(timezone.now() + timedelta(days=3651))
+
+    response = api_client.get("/cases")
+
+    assert (response.status_code, response.json()["code"]) == (401, "authentication_failed")
 
 
 def test_rejects_token_of_inactive_user(api_client, user):

@@ -32,3 +32,7 @@ async def test_oversized_chunked_body_is_rejected():
         await communicator.send_input({"type": "http.request", "body": bytes(20_000_000), "more_body": True})
 
     assert (await communicator.receive_output(timeout=30))["status"] == 413
+
+
+def test_response_forbids_caching(api_client):
+    assert api_client.get("/cases")["Cache-Control"] == "no-store"
