@@ -1,20 +1,20 @@
 import { createApiClient } from '../api/client';
 import { postAutoSmsRequest } from '../api/user';
-import { openDatabase } from '../database/database';
 import { insertMutations } from '../database/outbox';
 import { getSyncValue, setSyncValue } from '../database/syncState';
 import { createSyncEngine } from '../sync/syncEngine';
 import { createUploadQueue } from '../sync/uploadQueue';
+import { openAccountDatabase } from './accountStorage';
 import { commitEdit } from './edits';
 
 /** Opens the database of the session's user and returns the object that every service takes as its first argument. */
-export const openAccount = async (device, { token, user }, onUnauthorized) => {
-  const database = await openDatabase(await device.database.open(`peshi-${user.id}.sqlite`));
+export const openAccount = async (device, { token, user, storageId = user.id }, onUnauthorized) => {
+  const database = await openAccountDatabase(device, storageId);
   try {
     if (!(await getSyncValue(database, 'user'))) await setSyncValue(database, 'user', user);
     const api = createApiClient({ apiUrl: device.config.apiUrl, token, onUnauthorized });
     const sync = await createSyncEngine({ database, api });
-    const account = { userId: user.id, database, api, sync, device, token };
+    const account = { userId: user.id, storageId, database, api, sync, device, token };
     return { ...account, uploads: createUploadQueue(account) };
   } catch (error) {
     await database.close();

@@ -1,6 +1,7 @@
 import { postSignInCode, postSignInCodeRequest, postSignOut } from '../api/auth';
 import { createApiClient } from '../api/client';
 import { getAccountDirectory } from '../utils/filePaths';
+import { clearRetainedAccount, resolveStorageId, saveRetainedAccount } from './accountStorage';
 import { removeCalendar } from './calendarSync';
 import { removeNotifications } from './pushes';
 import { waitForReminders } from './reminders';
@@ -16,22 +17,25 @@ export const requestSignInCode = (device, email) => postSignInCodeRequest(create
 /** Returns the session, `{token, user}`. */
 export const verifySignInCode = (device, email, code) => postSignInCode(createClient(device), email, code);
 
-/** Returns the saved `{token, user}`, or null. */
+/** Returns the saved `{token, user, storageId}`, or null. */
 export const loadSession = async ({ secureStorage }) => JSON.parse(await secureStorage.get(SESSION_KEY));
 
 export const saveSession = async (device, { token, user }) => {
   const { secureStorage, settingsStorage } = device;
+  const storageId = await resolveStorageId(device, createClient(device, token), user);
   // An expired session keeps its notifications, which another account must not see.
   if ((await loadExpiredEmail(device)) !== user.email) await removeNotifications({ device }).catch(console.warn);
   // One value holds both, so that an interrupted write cannot pair a token with another user's database.
-  await secureStorage.set(SESSION_KEY, JSON.stringify({ token, user }));
+  await secureStorage.set(SESSION_KEY, JSON.stringify({ token, user, storageId }));
   await settingsStorage.remove(EXPIRED_EMAIL_KEY);
+  await clearRetainedAccount(device, user.email);
 };
 
 /** Forgets a token that the server refused. The account's data stays for its next sign-in. */
-export const expireSession = async ({ secureStorage, settingsStorage }, email) => {
-  await secureStorage.remove(SESSION_KEY);
-  await settingsStorage.set(EXPIRED_EMAIL_KEY, email);
+export const expireSession = async (account, email) => {
+  await saveRetainedAccount(account, email);
+  await account.device.secureStorage.remove(SESSION_KEY);
+  await account.device.settingsStorage.set(EXPIRED_EMAIL_KEY, email);
 };
 
 export const loadExpiredEmail = ({ settingsStorage }) => settingsStorage.get(EXPIRED_EMAIL_KEY);

@@ -48,7 +48,7 @@ const expireAccount = async (store, account) => {
   const expiredEmail = store.get(userAtom).email;
   removeListeners(store);
   setStatus(store, 'signedOut', { expiredEmail });
-  await Promise.all([closeAccount(account), expireSession(account.device, expiredEmail)]);
+  await Promise.all([closeAccount(account), expireSession(account, expiredEmail)]);
 };
 
 const activateSession = async (store, device, session) => {
@@ -133,7 +133,7 @@ export const useSessionActions = () => {
   );
 };
 
-/** Returns `{userId, database, api, sync, uploads, device, token}`, the same object for a whole session. */
+/** Returns `{userId, storageId, database, api, sync, uploads, device, token}`, the same object for a whole session. */
 export const useAccount = () => useAtomValue(accountAtom);
 
 export const useUser = () => useAtomValue(userAtom);

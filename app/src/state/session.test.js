@@ -85,7 +85,7 @@ describe('after a 401', () => {
   it('neither shows nor sends the data for another account', async () => {
     const { current, fakeApi } = await renderExpiredSession();
 
-    await signIn(current, { token: 'token-2', user: buildUser({ id: 'user-2' }) });
+    await signIn(current, { token: 'token-2', user: buildUser({ id: 'user-2', email: 'arjun@example.com' }) });
 
     expect(await getCase(current.account.database, NOTE)).toBeNull();
     expect(fakeApi.listWrites()).toMatchObject([{ token: 'token-1' }]);

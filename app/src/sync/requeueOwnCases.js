@@ -10,9 +10,10 @@ const buildHeaderMutations = (courtCase) => {
   const { cnr, updatedAt, createdAt } = courtCase;
   const fields = pickFields(courtCase, getEditableFieldNames(courtCase));
   const create = { type: 'createCase', payload: cnr ? { cnr } : { ...fields, nextHearing: courtCase.nextHearing } };
-  const update = { type: 'updateCase', payload: { ...fields, updatedAt: updatedAt ?? createdAt } };
-  const hasOwnerContent = !cnr || OWNER_FIELDS.some((name) => courtCase[name]);
-  return hasOwnerContent ? [create, update] : [create];
+  // `cnr` links the case again if the backup has it as a manual case.
+  const update = { type: 'updateCase', payload: { ...fields, ...(cnr && { cnr }), updatedAt: updatedAt ?? createdAt } };
+  const hasOwnerEdit = !cnr || updatedAt !== createdAt || OWNER_FIELDS.some((name) => courtCase[name]);
+  return hasOwnerEdit ? [create, update] : [create];
 };
 
 // `conflictText` cannot be written, so it is sent as an older edit, which the server keeps as the losing text.

@@ -13,7 +13,7 @@ export const sanitizeFileName = (name) => {
 };
 
 /** Returns the directory of all the files of an account. Sign-out removes it. */
-export const getAccountDirectory = ({ userId }) => `accounts/${userId}`;
+export const getAccountDirectory = ({ storageId }) => `accounts/${storageId}`;
 
 /** Returns the path of the file `name`, which may be any text, in `subdirectory` of the account's directory. */
 export const getAccountFilePath = (account, subdirectory, name) => `${getAccountDirectory(account)}/${subdirectory}/${sanitizeFileName(name)}`;

@@ -17,5 +17,5 @@ it('truncates a long name without losing its extension or splitting a surrogate 
 });
 
 it('keeps a file inside the directory of its account', () => {
-  expect(getAccountFilePath({ userId: 'user-1' }, 'exports', '../Cases.xlsx')).toBe('accounts/user-1/exports/Cases.xlsx');
+  expect(getAccountFilePath({ storageId: 'user-1' }, 'exports', '../Cases.xlsx')).toBe('accounts/user-1/exports/Cases.xlsx');
 });

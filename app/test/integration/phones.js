@@ -2,10 +2,14 @@ import { randomUUID } from 'node:crypto';
 import axios, { AxiosError } from 'axios';
 import { createApiClient, getResponseBody } from '../../src/api/client';
 import { getCase } from '../../src/database/cases';
-import { openAccount } from '../../src/services/account';
-import { requestSignInCode, verifySignInCode } from '../../src/services/session';
+import { getUser } from '../../src/database/user';
+import { closeAccount, openAccount } from '../../src/services/account';
+import { expireSession, loadSession, requestSignInCode, saveSession, verifySignInCode } from '../../src/services/session';
 import { syncOnce } from '../account';
 import { createFakeDevice } from '../fakeDevice';
+
+// The session service imports AppState, which these tests never reach.
+jest.mock('react-native', () => ({}));
 
 const apiUrl = process.env.API_URL;
 const sendRequest = axios.getAdapter('http');
@@ -15,19 +19,29 @@ export const putCourtRecord = (cnr, body) => axios.put(`${apiUrl}/dev/court-reco
 
 const createDevice = () => createFakeDevice({ config: { apiUrl } });
 
-/** Signs in a new user with the code that the dev server recorded, and returns `{token, user}`. */
-export const signUp = async () => {
-  const email = `${randomUUID()}@example.com`;
+const signIn = async (email) => {
   await requestSignInCode(createDevice(), email);
   const [{ text }] = await axios.get(`${apiUrl}/dev/messages`, { params: { channel: 'email', to: email } }).then(getResponseBody);
   return verifySignInCode(createDevice(), email, text.match(/\b\d{6}\b/)[0]);
 };
 
-/** Returns the session's account on a new device. It is offline except during `syncPhone`. */
-export const openPhone = async (session) => {
-  const account = await openAccount(createDevice(), session);
+/** Signs in a new user with the code that the dev server recorded, and returns `{token, user}`. */
+export const signUp = () => signIn(`${randomUUID()}@example.com`);
+
+/** Returns the session's account on `device`. It is offline except during `syncPhone`. */
+export const openPhone = async (session, device = createDevice()) => {
+  await saveSession(device, session);
+  const account = await openAccount(device, await loadSession(device));
   account.sync.setOnline(false);
   return account;
+};
+
+/** Ends the phone's session as a 401 does, signs in with the same email, and returns the account that opens. */
+export const signInAgain = async (phone) => {
+  const { email } = await getUser(phone.database);
+  await closeAccount(phone);
+  await expireSession(phone, email);
+  return openPhone(await signIn(email), phone.device);
 };
 
 /** Syncs once. With `fault`, the connection drops at the request `requestIndex`, before or after the server has handled it. */

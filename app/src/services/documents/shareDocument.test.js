@@ -8,7 +8,7 @@ const createAccount = () => {
     pdfBuilder: { build: jest.fn(({ html, path }) => device.files.write(path, html)) },
     shareSheet: { shareFile: jest.fn() },
   });
-  return { userId: 'user-1', device };
+  return { storageId: 'user-1', device };
 };
 
 it('shares the PDF from the account’s directory under a safe name', async () => {
