@@ -23,12 +23,17 @@ const buildItems = (rows) => {
   ];
 };
 
-const CourtCauseList = ({ causeList }) => {
+const CourtCauseList = ({ causeList, onCheckAgain }) => {
   const sharePdf = useSharePdf((advocateName) => buildCourtCauseListPdf(causeList, advocateName));
 
   if (causeList.rows.length === 0) {
     return (
-      <EmptyState icon={ListOrdered} title="No cases listed, or the list is not published yet" message="Check again later, or choose another day." />
+      <EmptyState
+        icon={ListOrdered}
+        title="No cases listed, or the list is not published yet"
+        message="Courts often publish a list on the evening before.">
+        {onCheckAgain && <Button label="Check again" variant="soft" onPress={onCheckAgain} />}
+      </EmptyState>
     );
   }
   return (

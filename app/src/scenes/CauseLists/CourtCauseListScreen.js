@@ -22,6 +22,7 @@ const CourtCauseListScreen = ({ navigation, route }) => {
   const {
     data: causeList,
     error,
+    isFetching,
     refetch,
   } = useQuery({
     queryKey: ['courtCauseList', route.key, selection, date],
@@ -40,8 +41,8 @@ const CourtCauseListScreen = ({ navigation, route }) => {
   );
 
   const renderContent = () => {
-    if (causeList) return <CourtCauseList causeList={causeList} />;
-    if (!error) return <SkeletonRows />;
+    if (isFetching) return <SkeletonRows />;
+    if (!error) return <CourtCauseList causeList={causeList} onCheckAgain={selection && refetch} />;
     return (
       <ErrorState title="The cause list didn’t load" error={error} onRetry={refetch}>
         {isSourceFailure(error) && (

@@ -22,7 +22,7 @@ const DirectorySheet = ({ level, selection, onOpenPortal, onClose }) => {
   return (
     <Sheet title={level.label} onClose={onClose}>
       <Content>
-        {directory.isPending && <SkeletonRows rowCount={4} gutter={0} />}
+        {directory.isFetching && <SkeletonRows rowCount={4} gutter={0} />}
         {directory.isSuccess && <DirectoryOptions options={directory.data} onSelect={onClose} />}
         <ErrorBanner error={directory.error} onRetry={directory.refetch} />
         {directory.isError && isSourceFailure(directory.error) && <Button label="Open on eCourts" icon={Globe} variant="soft" onPress={openPortal} />}

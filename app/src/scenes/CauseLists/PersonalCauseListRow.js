@@ -9,11 +9,10 @@ import CauseListCard from './CauseListCard';
 const CONFLICT_BADGE = { label: 'Two dates', tone: 'accent' };
 
 const PersonalCauseListRow = ({ entry }) => {
-  const footnote = joinParts([
-    entry.officeFileNumber && `File ${entry.officeFileNumber}`,
-    entry.previousDate && `Previous ${formatShortDate(entry.previousDate)}`,
+  const footnotes = [
+    joinParts([entry.officeFileNumber && `File ${entry.officeFileNumber}`, entry.previousDate && `Previous ${formatShortDate(entry.previousDate)}`]),
     entry.role === 'advocate' && `Shared by ${entry.ownerName}`,
-  ]);
+  ];
 
   return (
     <CauseListCard
@@ -23,11 +22,11 @@ const PersonalCauseListRow = ({ entry }) => {
       caseId={entry.id}>
       <PartiesLine courtCase={entry} />
       <CourtLine court={entry.court || entry.establishment} detail={entry.listedFor} />
-      {Boolean(footnote) && (
-        <AppText variant="small" color="textMuted">
+      {footnotes.filter(Boolean).map((footnote) => (
+        <AppText key={footnote} variant="small" color="textMuted">
           {footnote}
         </AppText>
-      )}
+      ))}
     </CauseListCard>
   );
 };

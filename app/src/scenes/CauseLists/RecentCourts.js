@@ -28,7 +28,10 @@ const RecentCourts = ({ date }) => {
 
   if (selections.length === 0) {
     return (
-      <EmptyState icon={Landmark} title="See a court’s cause list" message="Every case that a court will call, with yours marked.">
+      <EmptyState
+        icon={Landmark}
+        title="See a court’s cause list"
+        message="Every case that a court will call that day, in order and with yours marked.">
         {offlineNotice}
         <Button label="Choose a court" disabled={!isOnline} onPress={openPicker} />
       </EmptyState>

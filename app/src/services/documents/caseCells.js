@@ -1,8 +1,12 @@
 import { formatCaseTitle, hasNamedParty } from '../../utils/caseText';
 import { formatInstant, formatShortDate } from '../../utils/dates';
+import { html } from './html';
 import { addCaptions } from './pageLayout';
 
 export const formatOptionalDate = (date) => date && formatShortDate(date);
+
+/** Courts join words with a slash ("NOTICE/SUMMONS"), after which an engine does not break a line by itself. */
+export const buildStageCell = (stage) => stage.split('/').map((part, index) => [index > 0 && html`/<wbr />`, part]);
 
 /** The parties as the advocate's office reads them, with the label, which a client's document must not have. */
 export const buildOfficeTitleCell = (courtCase) =>

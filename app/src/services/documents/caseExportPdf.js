@@ -1,7 +1,7 @@
 import { formatCaseNumber, formatCourt } from '../../utils/caseText';
 import { formatDate, formatShortDate } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
-import { buildOfficeTitleCell, formatLastCheck, formatOptionalDate } from './caseCells';
+import { buildOfficeTitleCell, buildStageCell, formatLastCheck, formatOptionalDate } from './caseCells';
 import { html } from './html';
 import { addCaptions, buildPageSource, buildTable } from './pageLayout';
 
@@ -16,12 +16,12 @@ const COLUMNS = [
   { title: 'No.', widthPercent: 4.5, buildCell: (row, index) => index + 1 },
   { title: 'File no.', widthPercent: 5.5, buildCell: (row) => row.officeFileNumber },
   { title: 'Case no.', widthPercent: 13, buildCell: (row) => addCaptions(html`<b>${formatCaseNumber(row)}</b>`, row.isFetched && row.cnr) },
-  { title: 'Parties', widthPercent: 22, buildCell: buildOfficeTitleCell },
-  { title: 'Court', widthPercent: 16, buildCell: formatCourt },
-  { title: 'Stage', widthPercent: 11, buildCell: (row) => (row.status === 'disposed' ? row.disposal : row.nextPurpose) },
-  { title: 'Filed on', widthPercent: 8.2, buildCell: (row) => formatOptionalDate(row.filingDate) },
-  { title: 'Previous date', widthPercent: 8.2, buildCell: (row) => formatOptionalDate(row.previousDate) },
-  { title: 'Next date', widthPercent: 11.6, buildCell: buildNextDateCell },
+  { title: 'Parties', widthPercent: 20, buildCell: buildOfficeTitleCell },
+  { title: 'Court', widthPercent: 15, buildCell: formatCourt },
+  { title: 'Stage', widthPercent: 14, buildCell: (row) => buildStageCell(row.status === 'disposed' ? row.disposal : row.nextPurpose) },
+  { title: 'Filed on', widthPercent: 8.5, buildCell: (row) => formatOptionalDate(row.filingDate) },
+  { title: 'Previous date', widthPercent: 8.5, buildCell: (row) => formatOptionalDate(row.previousDate) },
+  { title: 'Next date', widthPercent: 11, buildCell: buildNextDateCell },
 ];
 
 const formatFilter = ({ dateField, from, to, query }) => {

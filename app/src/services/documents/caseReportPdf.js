@@ -53,6 +53,7 @@ const buildFactTable = (courtCase) => {
     Status: isPending ? 'Pending' : joinParts(['Disposed', courtCase.disposal]),
     'Next date': isPending && html`<b>${formatNextDate(courtCase)}</b>`,
     Stage: isPending && courtCase.stage,
+    'Last hearing': formatOptionalDate(courtCase.lastHearingDate),
     'Decided on': formatOptionalDate(courtCase.decisionDate),
     'Filed on': formatOptionalDate(courtCase.filingDate),
     CNR: courtCase.cnr,

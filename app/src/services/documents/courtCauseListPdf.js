@@ -1,6 +1,7 @@
 import { formatCaseNumber, formatParties } from '../../utils/caseText';
 import { formatDate, formatInstant } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
+import { buildStageCell } from './caseCells';
 import { html } from './html';
 import { addCaptions, buildPageSource, buildTable } from './pageLayout';
 
@@ -9,9 +10,9 @@ const TITLES = { civil: 'Civil cause list', criminal: 'Criminal cause list' };
 const COLUMNS = [
   { title: 'No.', widthPercent: 6, buildCell: (row) => row.itemNumber },
   { title: 'Case no.', widthPercent: 18, buildCell: (row) => addCaptions(formatCaseNumber(row), row.match?.label) },
-  { title: 'Parties', widthPercent: 36, buildCell: formatParties },
-  { title: 'Advocates', widthPercent: 23, buildCell: (row) => row.advocates.map((name) => html`<div>${name}</div>`) },
-  { title: 'Stage', widthPercent: 17, buildCell: (row) => row.purpose },
+  { title: 'Parties', widthPercent: 34, buildCell: formatParties },
+  { title: 'Advocates', widthPercent: 21, buildCell: (row) => row.advocates.map((name) => html`<div>${name}</div>`) },
+  { title: 'Stage', widthPercent: 21, buildCell: (row) => buildStageCell(row.purpose) },
 ];
 
 /** A list read from the portal has no `kind` or `establishment`, and can lack its `court` and `date`. */

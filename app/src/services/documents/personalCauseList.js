@@ -5,21 +5,25 @@ import { formatDate } from '../../utils/dates';
 import { getListedDates } from '../../utils/effectiveNextHearing';
 import { getListedPurpose } from '../../utils/listedPurpose';
 import { formatCount, joinParts } from '../../utils/text';
-import { buildOfficeTitleCell, formatLastCheck, formatOptionalDate } from './caseCells';
+import { buildOfficeTitleCell, buildStageCell, formatLastCheck, formatOptionalDate } from './caseCells';
 import { html } from './html';
 import { addCaptions, buildPageSource, buildTable } from './pageLayout';
 
 const UNCONFIRMED_DATE_TEXT = 'Date to be confirmed';
 
 const COLUMNS = [
-  { title: 'No.', widthPercent: 4.5, buildCell: (entry) => entry.itemNumber },
-  { title: 'File no.', widthPercent: 7.5, buildCell: (entry) => entry.officeFileNumber },
-  { title: 'Previous date', widthPercent: 12.5, buildCell: (entry) => formatOptionalDate(entry.previousDate) },
-  { title: 'Court', widthPercent: 17, buildCell: formatCourt },
+  { title: 'No.', widthPercent: 3.5, buildCell: (entry) => entry.itemNumber },
+  { title: 'File no.', widthPercent: 6.5, buildCell: (entry) => entry.officeFileNumber },
+  { title: 'Previous date', widthPercent: 9, buildCell: (entry) => formatOptionalDate(entry.previousDate) },
+  { title: 'Court', widthPercent: 19, buildCell: formatCourt },
   { title: 'Case no.', widthPercent: 12, buildCell: (entry) => html`<b>${formatCaseNumber(entry)}</b>` },
-  { title: 'Parties', widthPercent: 22, buildCell: buildOfficeTitleCell },
-  { title: 'Stage', widthPercent: 14, buildCell: (entry) => addCaptions(entry.listedFor, entry.isDateUnconfirmed && UNCONFIRMED_DATE_TEXT) },
-  { title: 'Next date', widthPercent: 10.5, buildCell: () => html`<div class="blank"></div>` },
+  { title: 'Parties', widthPercent: 24, buildCell: buildOfficeTitleCell },
+  {
+    title: 'Stage',
+    widthPercent: 15,
+    buildCell: (entry) => addCaptions(buildStageCell(entry.listedFor), entry.isDateUnconfirmed && UNCONFIRMED_DATE_TEXT),
+  },
+  { title: 'Next date', widthPercent: 11, buildCell: () => html`<div class="blank"></div>` },
 ];
 
 const isNextDate = (courtCase, date) => date === courtCase.effectiveNextHearing || date === courtCase.conflictingNextHearing;
@@ -48,6 +52,7 @@ export const getPersonalCauseList = (database, { date }) =>
 export const buildPersonalCauseListPdf = ({ date, entries }, advocateName) => ({
   kind: 'personal-cause-list',
   name: `Cause list ${date}`,
+  orientation: 'landscape',
   html: buildPageSource({
     title: 'Cause list',
     subtitle: joinParts([formatDate(date, 'dddd, D MMMM YYYY'), formatCount(entries.length, 'case')]),
