@@ -43,6 +43,7 @@ module.exports = {
   chooseDirectoryOption,
   chooseSeniorCivilEstablishment,
   downloadSharedFile,
+  downloadSharedFile,
   openCourtPicker,
   readSharedPdf,
   readSharedSpreadsheet,

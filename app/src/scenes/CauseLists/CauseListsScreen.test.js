@@ -2,13 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCauseList, buildCourtSelection } from '../../../test/causeLists';
 import { buildCase, buildUser } from '../../../test/factories';
 import { createFakeDevice } from '../../../test/fakeDevice';
-import { renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { saveRecentCourt } from '../../database/recentCourts';
 import { addDays, getToday } from '../../utils/dates';
 
 const SELECTION = buildCourtSelection();
-
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 const openCauseLists = async (options) => {
   const app = await renderApp({ device: createFakeDevice({ shareSheet: { shareText: jest.fn() }, views: {} }), ...options });

@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
+import FirstSyncNotice from '../../components/FirstSyncNotice';
 import ScreenFooter from '../../components/ScreenFooter';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useSharePdf } from '../../components/useSharePdf';
@@ -28,13 +29,17 @@ const PersonalCauseList = ({ date }) => {
   if (!causeList) return <SkeletonRows />;
   if (causeList.entries.length === 0) {
     const message = `None of your cases is listed on ${formatDate(causeList.date)}. Choose another day above.`;
-    return <EmptyState icon={CalendarCheck} title="No cases listed" message={message} />;
+    return (
+      <EmptyState icon={CalendarCheck} title="No cases listed" message={message}>
+        <FirstSyncNotice />
+      </EmptyState>
+    );
   }
 
   const items = [{ heading: `${formatCount(causeList.entries.length, 'case')} listed` }, ...causeList.entries];
   return (
     <>
-      <CardList items={items} renderRow={renderRow} scrollResetKey={causeList.date} />
+      <CardList items={items} renderRow={renderRow} scrollResetKey={causeList.date} ListHeaderComponent={FirstSyncNotice} />
       <ScreenFooter gutter={12}>
         <Button label="Share as text" icon={MessageSquareText} variant="soft" fill onPress={shareText.mutate} />
         <Button label="Share PDF" icon={Share2} fill isBusy={sharePdf.isPending} onPress={sharePdf.mutate} />

@@ -5,6 +5,7 @@ import { useController, useForm, useWatch } from 'react-hook-form';
 import { object } from 'yup';
 import Banner from '../../components/Banner';
 import ErrorBanner from '../../components/ErrorBanner';
+import FirstSyncNotice from '../../components/FirstSyncNotice';
 import FormTextField from '../../components/FormTextField';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
@@ -35,6 +36,7 @@ const ExportScreen = () => {
   return (
     <Screen header={<StackHeader title="Export cases" />}>
       <ScrollBody>
+        <FirstSyncNotice />
         <ErrorBanner error={error} onRetry={refetch} />
         <DateRangeFields range={rangeField.value} error={rangeState.error?.message} onChange={rangeField.onChange} />
         {isFilingDateRequired && counts?.missingFilingDateCount > 0 && (

@@ -1,10 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCase, buildUser } from '../../../test/factories';
 import { createFakeDevice } from '../../../test/fakeDevice';
-import { renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { addDays, getToday } from '../../utils/dates';
-
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 const openExport = async (user) => {
   const device = createFakeDevice({ pdfBuilder: { build: jest.fn() }, shareSheet: { shareFile: jest.fn() }, views: {} });

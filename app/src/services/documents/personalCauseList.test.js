@@ -38,6 +38,12 @@ it('names the owner of a shared case', async () => {
   expect(row[5]).toBe('Lakshmi Devi vs Suresh Kumar Shared by Arjun Nair');
 });
 
+it('escapes a stage that it breaks at a slash', async () => {
+  const { html } = buildPersonalCauseListPdf(await loadCauseList([buildCase({ stage: '<i>Notice</i>' })]), 'Meera Rao');
+
+  expect(html).toContain('&lt;i&gt;Notice&lt;/<wbr />i&gt;');
+});
+
 it('gives the oldest and the newest court check', async () => {
   const causeList = await loadCauseList([
     buildCase({ lastSyncedAt: '2027-01-10T23:40:00.000Z' }),

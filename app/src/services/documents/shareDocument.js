@@ -1,4 +1,5 @@
 import { getAccountDirectory, getAccountFilePath } from '../../utils/filePaths';
+import { PDF_MIME } from '../../utils/fileTypes';
 
 const SPREADSHEET_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -21,7 +22,7 @@ const preparePath = async (account, kind, fileName) => {
 export const sharePdf = async (account, { kind, name, html, orientation = 'portrait' }) => {
   const path = await preparePath(account, kind, `${name}.pdf`);
   await enqueuePdfBuild(account.device, { html, path, orientation });
-  await account.device.shareSheet.shareFile({ path, mime: 'application/pdf' });
+  await account.device.shareSheet.shareFile({ path, mime: PDF_MIME });
 };
 
 export const shareSpreadsheet = async (account, { kind, name, base64 }) => {
