@@ -29,6 +29,7 @@ INSTALLED_APPS = [
     "accounts",
     "courts",
     "cases",
+    "cause_lists",
     "files",
     "imports",
     "messaging",
