@@ -14,9 +14,10 @@ export const applyCasePage = (database, { cases, removedCaseIds, cursor }) =>
   });
 
 export const pullChanges = async ({ database, api }) => {
-  let page = { cursor: await getSyncValue(database, 'cursor'), hasMore: true };
+  let page = await fetchCasePage(api, await getSyncValue(database, 'cursor'));
   while (page.hasMore) {
-    page = await fetchCasePage(api, page.cursor);
-    await applyCasePage(database, page);
+    // If the request fails first, this page is still stored before any later use of the database, since its transaction is already queued.
+    [page] = await Promise.all([fetchCasePage(api, page.cursor), applyCasePage(database, page)]);
   }
+  await applyCasePage(database, page);
 };
