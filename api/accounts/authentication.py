@@ -22,9 +22,10 @@ def find_device_session(token: str) -> DeviceSession | None:
     try:
         # simplejwt annotates the encoded token as Token instead of str.
         session_id = AccessToken(token)["jti"]  # type: ignore[arg-type]
-    except TokenError:
+        session = DeviceSession.objects.select_related("user").get(id=session_id)
+    except (TokenError, DeviceSession.DoesNotExist):
         return None
-    return DeviceSession.objects.select_related("user").filter(id=session_id, user__is_active=True).first()
+    return session if session.user.is_active else None
 
 
 def get_request_user(request: Request) -> User:
