@@ -43,7 +43,6 @@ module.exports = {
   chooseDirectoryOption,
   chooseSeniorCivilEstablishment,
   downloadSharedFile,
-  downloadSharedFile,
   openCourtPicker,
   readSharedPdf,
   readSharedSpreadsheet,
