@@ -1,4 +1,4 @@
-import notifee, { AlarmType, AndroidImportance, AndroidStyle, TriggerType } from '@notifee/react-native';
+import notifee, { AlarmType, AndroidDefaults, AndroidImportance, AndroidStyle, TriggerType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { html } from '../services/documents/html';
 import { lightTheme } from '../theme';
@@ -20,7 +20,7 @@ const buildAndroidContent = async ({ title, body, hasSound }) => ({
     showTimestamp: true,
     style: { type: AndroidStyle.BIGTEXT, text: toHtml(body) },
     // Android 7 has no channels.
-    ...(hasSound && { sound: 'default' }),
+    defaults: [hasSound ? AndroidDefaults.ALL : AndroidDefaults.LIGHTS],
   },
 });
 
