@@ -5,20 +5,33 @@ import { createFakeDevice } from '../../test/fakeDevice';
 import { renderApp } from '../../test/renderApp';
 import { renderSignedIn } from '../../test/renderSignedIn';
 import AppProviders from '../AppProviders';
+import { addDays, getToday } from '../utils/dates';
 import RootNavigator from './RootNavigator';
 
-it('opens the case of the notification that launched the app', async () => {
-  const device = createFakeDevice();
-  device.pushGateway.press({ caseId: 'case-1' });
+const NEXT_DATE = addDays(getToday(), 20);
 
-  await renderSignedIn(
+const launchFromNotification = (target) => {
+  const device = createFakeDevice();
+  device.pushGateway.press(target);
+  const app = (
     <AppProviders device={device}>
       <RootNavigator />
-    </AppProviders>,
-    { device, cases: [buildCase()] }
+    </AppProviders>
   );
+  return renderSignedIn(app, { device, cases: [buildCase({ nextHearing: NEXT_DATE })] });
+};
+
+it('opens the case of the notification that launched the app', async () => {
+  await launchFromNotification({ caseId: 'case-1' });
 
   expect(await screen.findByRole('button', { name: 'Case menu' })).toBeOnTheScreen();
+});
+
+it('opens the diary day of the digest that launched the app', async () => {
+  await launchFromNotification({ date: NEXT_DATE });
+
+  expect(await screen.findByRole('tab', { name: 'Diary', selected: true })).toBeOnTheScreen();
+  expect(await screen.findByText('O.S. 448/2022')).toBeOnTheScreen();
 });
 
 it('pulls a case that the phone does not have yet before opening it', async () => {
