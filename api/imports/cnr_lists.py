@@ -5,10 +5,13 @@ import re
 from collections.abc import Iterable, Iterator
 
 from imports.cnr_search import describe_mistyped_cnr, find_cnrs, find_mistyped_cnrs
+from imports.errors import ImportFileError
 from imports.rows import CaseRow, RejectedRow
 
-# Fewer cells than this are a heading or a total.
+# Fewer cells than this are a heading or a footnote.
 MIN_CASE_CELL_COUNT = 3
+# Above the 1,048,576 rows that a spreadsheet can save as CSV.
+MAX_LINE_COUNT = 1_100_000
 
 # Chat apps and word processors add zero-width marks, and replace hyphens and spaces.
 INVISIBLE_PATTERN = re.compile("[\x00\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]")
@@ -26,6 +29,8 @@ def normalize_characters(text: str) -> str:
 
 def split_rows(text: str) -> Iterable[str]:
     """Return the lines of `text`. A line break in a quoted cell starts no row, whatever the delimiter."""
+    if max(text.count("\n"), text.count("\r")) > MAX_LINE_COUNT:
+        raise ImportFileError(413, "file_too_large", f"This file has more than {MAX_LINE_COUNT:,} lines.")
     unquoted_text = QUOTED_CELL_PATTERN.sub(lambda match: " / ".join(match[1].splitlines()), text)
     return io.StringIO(unquoted_text, newline=None)
 
@@ -41,7 +46,7 @@ def parse_cnr_list(row_texts: Iterable[str], sheet: str = "") -> Iterator[CaseRo
         cells = list(filter(None, map(str.strip, DELIMITER_PATTERN.split(text))))
         if any(map(CNR_HEADER_PATTERN.fullmatch, cells)):
             has_cnr_column = True
-        elif has_cnr_column and len(cells) >= MIN_CASE_CELL_COUNT:
+        elif has_cnr_column and len(cells) >= MIN_CASE_CELL_COUNT and "total" not in cells[0].lower():
             yield RejectedRow(row=row_number, sheet=sheet, value=", ".join(cells), reason="This row has no CNR.")
 
 

@@ -15,7 +15,9 @@ MAX_CELL_COUNT = 5_000_000
 
 def parse_workbook(content: bytes) -> Iterator[CaseRow | RejectedRow]:
     try:
-        _check_unpacked_size(content)
+        with zipfile.ZipFile(io.BytesIO(content)) as archive:
+            # zipfile reads no more than the declared size of a member.
+            _check_unpacked_size(sum(member.file_size for member in archive.infolist()))
         row_texts_by_sheet = _read_sheets(content)
     except ImportFileError:
         raise
@@ -26,12 +28,15 @@ def parse_workbook(content: bytes) -> Iterator[CaseRow | RejectedRow]:
         yield from parse_cnr_list(row_texts, sheet if len(row_texts_by_sheet) > 1 else "")
 
 
-def _check_unpacked_size(content: bytes) -> None:
-    # zipfile reads no more than the declared size of a member.
-    with zipfile.ZipFile(io.BytesIO(content)) as archive:
-        unpacked_bytes = sum(member.file_size for member in archive.infolist())
+def _check_unpacked_size(unpacked_bytes: int) -> None:
     if unpacked_bytes > MAX_UNPACKED_MEGABYTES * 1024 * 1024:
         detail = f"This spreadsheet is larger than {MAX_UNPACKED_MEGABYTES} MB when unpacked. Save it as CSV."
+        raise ImportFileError(413, "file_too_large", detail)
+
+
+def _check_cell_count(cell_count: int) -> None:
+    if cell_count > MAX_CELL_COUNT:
+        detail = f"This spreadsheet has more than {MAX_CELL_COUNT:,} cells. Save it as CSV."
         raise ImportFileError(413, "file_too_large", detail)
 
 
@@ -39,15 +44,16 @@ def _read_sheets(content: bytes) -> dict[str, list[str]]:
     """Return the rows of each sheet as tab-separated text."""
     workbook = openpyxl.load_workbook(io.BytesIO(content), read_only=True, data_only=True, keep_links=False)
     row_texts_by_sheet: dict[str, list[str]] = {}
-    cell_count = 0
+    cell_count = character_count = 0
     for sheet in workbook.worksheets:
         # Some programs declare a smaller range than the sheet has.
         sheet.reset_dimensions()
         for values in sheet.iter_rows(values_only=True):
+            cell_texts = [str(value) for value in values if value is not None]
             cell_count += len(values) or 1
-            if cell_count > MAX_CELL_COUNT:
-                detail = f"This spreadsheet has more than {MAX_CELL_COUNT:,} cells. Save it as CSV."
-                raise ImportFileError(413, "file_too_large", detail)
-            text = "\t".join(str(value) for value in values if value is not None)
-            row_texts_by_sheet.setdefault(sheet.title, []).append(normalize_characters(text))
+            # Any number of cells can share one stored string, so the text can exceed the size of the archive.
+            character_count += sum(map(len, cell_texts))
+            _check_cell_count(cell_count)
+            _check_unpacked_size(character_count)
+            row_texts_by_sheet.setdefault(sheet.title, []).append(normalize_characters("\t".join(cell_texts)))
     return row_texts_by_sheet

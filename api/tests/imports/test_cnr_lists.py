@@ -18,7 +18,7 @@ TABLE = f"No.,CNR,Client\n1,{CNR},Kavitha\n2,{OTHER_CNR},Noël\n"
         *(TABLE.replace("\n", line_break) for line_break in ("\r\n", "\r", "\n\n", "\n,,\n")),
         f"\ufeff{CNR}\n{OTHER_CNR}",
         TABLE.lower(),
-        f"Cases of Meera Rao, Advocate, Mysuru\nDate 11-01-2027 10:30\n\n{TABLE}Total,2,\n",
+        f"Cases of Meera Rao, Advocate, Mysuru\nDate 11-01-2027 10:30\n\n{TABLE}Grand total,2,2\n",
         f'CNR,Client,Notes\n{CNR},Kavitha,"Deed\nmap, photos, receipts"\n"{OTHER_CNR}",Imran,',
         "KAMS02-000448-2022\nKA14-0A-001207-2024",
         "KAMS-020004482022\nKA-140A-0012-07-2024",

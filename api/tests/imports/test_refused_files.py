@@ -31,6 +31,7 @@ def build_oversized_archive():
         (lambda: build_workbook(Cases=[[CNR]])[:-30], 400, "cannot read this file"),
         (lambda: f"%PDF-1.7 {CNR}".encode(), 400, "cannot read this file"),
         (lambda: bytes(25 * MEGABYTE + 1), 413, "larger than 25 MB"),
+        (lambda: b"1\n" * 1_100_001, 413, "more than 1,100,000 lines"),
         (build_oversized_archive, 413, "larger than 200 MB when unpacked"),
         (lambda: build_cnr_list(20_001), 413, "more than 20,000 cases"),
         (lambda: build_my_cases(*[{"cino": CNR}] * 20_001), 413, "more than 20,000 cases"),
