@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { jest } from '@jest/globals';
 import axios, { AxiosError } from 'axios';
 import { createApiClient, getResponseBody } from '../../src/api/client';
 import { getCase } from '../../src/database/cases';
