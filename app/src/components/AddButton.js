@@ -12,7 +12,8 @@ const AddButton = ({ label, onPress }) => (
   </Circle>
 );
 
-const Circle = styled(Touchable)`
+// styled-components turns a CSS box-shadow into the shadow props that only iOS draws.
+const Circle = styled(Touchable).attrs(({ theme }) => ({ style: { boxShadow: `0px 4px 12px ${theme.colors.shadow}` } }))`
   position: absolute;
   right: 16px;
   bottom: 16px;
@@ -22,7 +23,6 @@ const Circle = styled(Touchable)`
   align-items: center;
   justify-content: center;
   background-color: ${({ theme }) => theme.colors.accent};
-  box-shadow: 0px 4px 12px ${({ theme }) => theme.colors.shadow};
 `;
 
 export default AddButton;
