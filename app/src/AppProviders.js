@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import KeyboardArea from './components/KeyboardArea';
 import { DeviceContext } from './state/device';
 import { darkTheme, lightTheme } from './theme';
 
@@ -22,7 +23,9 @@ const AppProviders = ({ device, children }) => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <DeviceContext value={device}>
           <QueryClientProvider client={queryClient}>
-            <ThemeProvider theme={theme}>{children}</ThemeProvider>
+            <ThemeProvider theme={theme}>
+              <KeyboardArea>{children}</KeyboardArea>
+            </ThemeProvider>
           </QueryClientProvider>
         </DeviceContext>
       </SafeAreaProvider>

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import styled from 'styled-components/native';
 import SectionHeading from './SectionHeading';
 import { useBottomInset } from './useBottomInset';
@@ -34,6 +35,7 @@ const CardList = ({ items, renderRow, scrollResetKey, topPadding = 0, bottomPadd
       getItemType={getItemType}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: topPadding, paddingBottom: bottomPadding + bottomInset }}
       {...flashListProps}
     />

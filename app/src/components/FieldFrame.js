@@ -8,8 +8,8 @@ const getBorderColorName = ({ error, isFocused }) => {
 };
 
 /** The label, outline, hint, error and counter around a field's control. */
-const FieldFrame = ({ label, hint, error, counter, isFocused = false, fill = false, children }) => (
-  <Stack gap={6} fill={fill}>
+const FieldFrame = ({ label, hint, error, counter, isFocused = false, fill = false, children, ...viewProps }) => (
+  <Stack gap={6} fill={fill} {...viewProps}>
     <AppText variant="smallBold">{label}</AppText>
     <Outline $color={getBorderColorName({ error, isFocused })} $width={isFocused || error ? 2 : 1} $fill={fill}>
       {children}
@@ -30,8 +30,9 @@ const FieldFrame = ({ label, hint, error, counter, isFocused = false, fill = fal
 );
 
 // The padding makes up for the border, so that the content stays still when the border widens.
+// The initial height of a filling outline keeps a long text from growing it inside a scroll view.
 const Outline = styled.View`
-  ${({ $fill }) => ($fill ? 'flex: 1;' : '')}
+  ${({ $fill }) => ($fill ? 'flex-grow: 1; height: 52px;' : '')}
   flex-direction: row;
   align-items: center;
   gap: 8px;

@@ -25,13 +25,11 @@ const OverlayFrame = ({ label, role, justifyContent, onDismiss, children }) => {
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [48, 0] });
 
   return (
-    <Scrim style={{ opacity: progress }}>
-      <KeyboardArea behavior="padding" style={{ justifyContent, paddingTop: insets.top + 8 }}>
-        <Pressable role="button" aria-label="Close" style={StyleSheet.absoluteFill} onPress={() => onDismiss()} />
-        <Panel role={role} aria-label={label} onAccessibilityEscape={() => onDismiss()} style={{ transform: [{ translateY }] }}>
-          {children}
-        </Panel>
-      </KeyboardArea>
+    <Scrim style={{ opacity: progress, justifyContent, paddingTop: insets.top + 8 }}>
+      <Pressable role="button" aria-label="Close" style={StyleSheet.absoluteFill} onPress={() => onDismiss()} />
+      <Panel role={role} aria-label={label} onAccessibilityEscape={() => onDismiss()} style={{ transform: [{ translateY }] }}>
+        {children}
+      </Panel>
     </Scrim>
   );
 };
@@ -40,10 +38,6 @@ const Scrim = styled(Animated.View)`
   flex: 1;
   overflow: hidden;
   background-color: ${({ theme }) => theme.colors.scrim};
-`;
-
-const KeyboardArea = styled.KeyboardAvoidingView`
-  flex: 1;
 `;
 
 const Panel = styled(Animated.View)`

@@ -1,23 +1,16 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
-/** The frame of every screen: `header` on the brand colour, and the children on a rounded body above the keyboard. */
+/** The frame of every screen: `header` on the brand colour, and the children on a rounded body. */
 const Screen = ({ header, children }) => {
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardArea behavior="padding">
-      <Backdrop style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
-        {header}
-        <Body>{children}</Body>
-      </Backdrop>
-    </KeyboardArea>
+    <Backdrop style={{ paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }}>
+      {header}
+      <Body>{children}</Body>
+    </Backdrop>
   );
 };
-
-const KeyboardArea = styled.KeyboardAvoidingView`
-  flex: 1;
-  background-color: ${({ theme }) => theme.colors.background};
-`;
 
 const Backdrop = styled.View`
   flex: 1;

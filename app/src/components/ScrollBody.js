@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import FormScrollView from './FormScrollView';
 import { useBottomInset } from './useBottomInset';
 
 const LAYOUTS = {
@@ -11,7 +11,7 @@ const ScrollBody = ({ layout = 'form', ...scrollViewProps }) => {
   const bottomInset = useBottomInset();
   const { padding, gap } = LAYOUTS[layout];
   const contentStyle = { flexGrow: 1, padding, gap, paddingBottom: padding + bottomInset };
-  return <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle} {...scrollViewProps} />;
+  return <FormScrollView contentContainerStyle={contentStyle} {...scrollViewProps} />;
 };
 
 export default ScrollBody;

@@ -1,16 +1,16 @@
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { useKeyboardVisibility } from '../state/keyboard';
 import AppText from './AppText';
+import FormScrollView from './FormScrollView';
 import OverlayFrame from './OverlayFrame';
-import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useSwipeDown } from './useSwipeDown';
 
 /** A bottom sheet for a short task: the root of a component opened with `useOpenOverlay`. The children scroll above `footer`. */
 const Sheet = ({ title, subtitle, footer, gap = 16, onClose, children }) => {
   const insets = useSafeAreaInsets();
   const swipeHandlers = useSwipeDown(() => onClose());
-  const scrollProps = useFocusedInputScroll();
+  const isKeyboardVisible = useKeyboardVisibility();
   const contentStyle = { gap, paddingHorizontal: 20, paddingBottom: 4 };
 
   return (
@@ -22,14 +22,14 @@ const Sheet = ({ title, subtitle, footer, gap = 16, onClose, children }) => {
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="small" color="textMuted">
+            <AppText variant="small" color="textMuted" numberOfLines={isKeyboardVisible ? 1 : undefined}>
               {subtitle}
             </AppText>
           )}
         </Head>
-        <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} contentContainerStyle={contentStyle} {...scrollProps}>
+        <FormScrollView alwaysBounceVertical={false} contentContainerStyle={contentStyle}>
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer && <Footer>{footer}</Footer>}
       </Surface>
     </OverlayFrame>

@@ -1,21 +1,25 @@
 import styled from 'styled-components/native';
+import { useKeyboardVisibility } from '../state/keyboard';
 import AppText from './AppText';
 import Stack from './Stack';
 
-/** The header of a bottom tab: the title with `actions` beside it, and the children below. */
-const TabHeader = ({ title, actions, children }) => (
-  <Frame>
-    <TitleLine>
-      <Stack fill>
-        <AppText variant="title" color="onHeader" role="heading" numberOfLines={1}>
-          {title}
-        </AppText>
-      </Stack>
-      {actions}
-    </TitleLine>
-    {children && <Controls>{children}</Controls>}
-  </Frame>
-);
+/** The header of a bottom tab: the title with `actions` beside it, and the children below. The open keyboard hides the title. */
+const TabHeader = ({ title, actions, children }) => {
+  const isKeyboardVisible = useKeyboardVisibility();
+  return (
+    <Frame>
+      <TitleLine $isHidden={isKeyboardVisible}>
+        <Stack fill>
+          <AppText variant="title" color="onHeader" role="heading" numberOfLines={1}>
+            {title}
+          </AppText>
+        </Stack>
+        {actions}
+      </TitleLine>
+      {children && <Controls>{children}</Controls>}
+    </Frame>
+  );
+};
 
 const Frame = styled.View`
   padding: 4px 0 12px;
@@ -23,6 +27,7 @@ const Frame = styled.View`
 `;
 
 const TitleLine = styled.View`
+  display: ${({ $isHidden }) => ($isHidden ? 'none' : 'flex')};
   flex-direction: row;
   align-items: center;
   min-height: 44px;

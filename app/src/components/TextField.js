@@ -1,11 +1,19 @@
-import { useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import FieldFrame from './FieldFrame';
+import { ScrollToFieldContext } from './FormScrollView';
 
 /** A labelled TextInput. `isCode` spaces the characters of a CNR or a sign-in code; `fill` takes the parent's free space. */
 const TextField = ({ label, hint, error, counter, trailing, isCode = false, fill = false, onBlur, ...inputProps }) => {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [frameHeight, setFrameHeight] = useState(0);
+  const frameRef = useRef(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+
+  useEffect(() => {
+    if (isFocused && frameHeight > 0) scrollToField?.(frameRef.current);
+  }, [isFocused, frameHeight, scrollToField]);
 
   const handleBlur = () => {
     setIsFocused(false);
@@ -13,7 +21,15 @@ const TextField = ({ label, hint, error, counter, trailing, isCode = false, fill
   };
 
   return (
-    <FieldFrame label={label} hint={hint} error={error} counter={counter} isFocused={isFocused} fill={fill}>
+    <FieldFrame
+      ref={frameRef}
+      label={label}
+      hint={hint}
+      error={error}
+      counter={counter}
+      isFocused={isFocused}
+      fill={fill}
+      onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}>
       <Input
         aria-label={label}
         placeholderTextColor={theme.colors.textMuted}
@@ -22,6 +38,7 @@ const TextField = ({ label, hint, error, counter, trailing, isCode = false, fill
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         $isCode={isCode}
+        $growsWithText={inputProps.multiline && !fill}
         {...inputProps}
       />
       {trailing}
@@ -29,11 +46,12 @@ const TextField = ({ label, hint, error, counter, trailing, isCode = false, fill
   );
 };
 
+// The maximum height fits above the keyboard of a small phone. A longer text scrolls inside the input, which follows the caret.
 const Input = styled.TextInput`
   flex: 1;
   align-self: stretch;
   min-width: 0;
-  min-height: ${({ multiline }) => (multiline ? 96 : 48)}px;
+  ${({ $growsWithText }) => ($growsWithText ? 'min-height: 96px; max-height: 132px;' : 'min-height: 48px;')}
   padding: 12px 0;
   color: ${({ theme }) => theme.colors.text};
   font-family: ${({ theme, $isCode }) => ($isCode ? theme.fonts.bold : theme.fonts.medium)};

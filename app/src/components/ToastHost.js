@@ -2,7 +2,7 @@ import { useAtom } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { toastAtom } from '../state/toast';
@@ -27,14 +27,14 @@ const ToastHost = () => {
   if (!toast) return null;
   const foreground = toast.isError ? 'onAccent' : 'background';
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <Toast role="status" $isError={toast.isError} style={{ marginBottom: insets.bottom + FOOTER_CLEARANCE }}>
         <AppIcon icon={toast.isError ? CircleAlert : CircleCheck} color={foreground} size={18} />
         <Message variant="smallBold" color={foreground}>
           {toast.message}
         </Message>
       </Toast>
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 

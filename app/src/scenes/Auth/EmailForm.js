@@ -8,6 +8,7 @@ import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
 import FormTextField from '../../components/FormTextField';
 import Stack from '../../components/Stack';
+import { useKeyboardVisibility } from '../../state/keyboard';
 import { useSessionActions } from '../../state/session';
 import { useFormAction } from '../../state/useAction';
 import { EMAIL_SCHEMA } from '../../utils/emailSchema';
@@ -17,6 +18,7 @@ const FORM_SCHEMA = object({ email: EMAIL_SCHEMA.required('Enter your email addr
 
 const EmailForm = ({ initialEmail, hasSessionExpired, onCodeSent }) => {
   const { requestCode } = useSessionActions();
+  const isKeyboardVisible = useKeyboardVisibility();
   const { control, handleSubmit } = useForm({ defaultValues: { email: initialEmail }, resolver: yupResolver(FORM_SCHEMA) });
   const sendCode = useFormAction(async (email) => {
     await requestCode(email);
@@ -48,7 +50,7 @@ const EmailForm = ({ initialEmail, hasSessionExpired, onCodeSent }) => {
       />
       <ErrorBanner error={sendCode.error} onRetry={submitForm} />
       <Button label="Email me a code" isBusy={sendCode.isPending} onPress={submitForm} />
-      <PasskeySignIn />
+      {!isKeyboardVisible && <PasskeySignIn />}
     </Stack>
   );
 };

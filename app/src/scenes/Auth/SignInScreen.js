@@ -7,12 +7,14 @@ import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import BrandMark from '../../components/BrandMark';
 import Stack from '../../components/Stack';
+import { useKeyboardVisibility } from '../../state/keyboard';
 import { useSession } from '../../state/session';
 import CodeForm from './CodeForm';
 import EmailForm from './EmailForm';
 
 const SignInScreen = () => {
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardVisibility();
   const scrollViewRef = useRef(null);
   const { expiredEmail } = useSession();
   const [email, setEmail] = useState(expiredEmail ?? '');
@@ -27,7 +29,7 @@ const SignInScreen = () => {
   const revealForm = () => scrollViewRef.current?.scrollToEnd();
 
   return (
-    <Backdrop behavior="padding" style={{ paddingTop: insets.top }}>
+    <Backdrop style={{ paddingTop: insets.top }}>
       <ScrollView
         ref={scrollViewRef}
         bounces={false}
@@ -50,12 +52,14 @@ const SignInScreen = () => {
           ) : (
             <EmailForm initialEmail={email} hasSessionExpired={Boolean(expiredEmail)} onCodeSent={showCodeForm} />
           )}
-          <Footnote horizontal gap={8}>
-            <AppIcon icon={WifiOff} color="textMuted" size={16} />
-            <AppText variant="small" color="textMuted" maxFontSizeMultiplier={1.2}>
-              Your diary opens even without a signal.
-            </AppText>
-          </Footnote>
+          {!isKeyboardVisible && (
+            <Footnote horizontal gap={8}>
+              <AppIcon icon={WifiOff} color="textMuted" size={16} />
+              <AppText variant="small" color="textMuted" maxFontSizeMultiplier={1.2}>
+                Your diary opens even without a signal.
+              </AppText>
+            </Footnote>
+          )}
         </FormPanel>
       </ScrollView>
     </Backdrop>
@@ -64,7 +68,7 @@ const SignInScreen = () => {
 
 const styles = StyleSheet.create({ content: { flexGrow: 1 } });
 
-const Backdrop = styled.KeyboardAvoidingView`
+const Backdrop = styled.View`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.header};
 `;

@@ -5,8 +5,8 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import Stack from '../../components/Stack';
 import { useBottomInset } from '../../components/useBottomInset';
+import { useKeyboardVisibility } from '../../state/keyboard';
 import PortalView from './PortalView';
-import { useKeyboardVisibility } from './useKeyboardVisibility';
 
 /** The frame of every use of the portal. `portalViewProps` go to PortalView. */
 const PortalScreen = ({ title = 'eCourts website', subtitle, instruction = 'Type the CAPTCHA and tap Search.', footer, ...portalViewProps }) => {

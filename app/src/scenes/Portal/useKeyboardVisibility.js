@@ -1,9 +1,0 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
-
-const subscribeToKeyboard = (listener) => {
-  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((eventName) => Keyboard.addListener(eventName, listener));
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-};
-
-export const useKeyboardVisibility = () => useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
