@@ -18,7 +18,7 @@ const putNotification = (listAtom, message) => {
 export const notifications = {
   display: async (message) => {
     putNotification(displayedNotificationsAtom, message);
-    previewStore.set(bannerNotificationAtom, message);
+    if (!message.isBannerHidden) previewStore.set(bannerNotificationAtom, message);
   },
   schedule: async (message, timestamp) => putNotification(scheduledNotificationsAtom, { ...message, timestamp }),
   listScheduledKeys: async () => previewStore.get(scheduledNotificationsAtom).map(({ key }) => key),

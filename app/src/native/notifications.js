@@ -24,7 +24,12 @@ const buildAndroidContent = async ({ title, body, hasSound }) => ({
   },
 });
 
-const buildIosContent = ({ title, body, hasSound }) => ({ title, body, ios: hasSound ? { sound: 'default' } : {} });
+// Android needs no `isBannerHidden`, because its silent channel never shows a banner.
+const buildIosContent = ({ title, body, hasSound, isBannerHidden }) => ({
+  title,
+  body,
+  ios: { ...(hasSound && { sound: 'default' }), ...(isBannerHidden && { foregroundPresentationOptions: { banner: false, list: true } }) },
+});
 
 const buildNotification = async ({ key, caseId, date, ...content }) => ({
   id: key,
@@ -32,7 +37,7 @@ const buildNotification = async ({ key, caseId, date, ...content }) => ({
   ...(Platform.OS === 'android' ? await buildAndroidContent(content) : buildIosContent(content)),
 });
 
-/** A message is `{key, title, body, hasSound, caseId?, date?}`. It replaces the displayed, or the scheduled, message with the same key. */
+/** A message is `{key, title, body, hasSound, isBannerHidden?, caseId?, date?}`. It replaces the displayed, or the scheduled, message with the same key. */
 export const notifications = {
   display: async (message) => notifee.displayNotification(await buildNotification(message)),
 

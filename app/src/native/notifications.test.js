@@ -51,6 +51,14 @@ describe('notifications', () => {
     });
   });
 
+  it('lists a message without its banner on iOS', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    await notifications.display({ ...MESSAGE, isBannerHidden: true });
+
+    expect(notifee.displayNotification.mock.lastCall[0].ios).toEqual({ foregroundPresentationOptions: { banner: false, list: true } });
+  });
+
   it.each([
     [true, 'alerts'],
     [false, 'updates'],

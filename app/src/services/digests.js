@@ -19,6 +19,8 @@ export const clearDigestHistory = ({ settingsStorage }) => settingsStorage.remov
 
 const getDigestKey = (date) => `digest:${date}`;
 
+export const isDigest = ({ key, date }) => key === getDigestKey(date);
+
 const formatCaseList = (cases) => {
   const lines = cases.map(formatCaseHeadline).sort();
   const omittedCount = lines.length - MAX_LIST_LENGTH;

@@ -4,7 +4,7 @@ import { createLiveConnection } from '../sync/liveConnection';
 import { createTaskQueue } from '../utils/taskQueue';
 import { syncCalendar } from './calendarSync';
 import { scheduleDigests } from './digests';
-import { receivePushes, updatePushToken } from './pushes';
+import { hideCaseBanners, receivePushes, updatePushToken } from './pushes';
 
 const LOCAL_TASKS = [scheduleDigests, syncCalendar];
 const ALL_TASKS = [...LOCAL_TASKS, updatePushToken, receivePushes];
@@ -39,6 +39,16 @@ export const refreshReminders = (account) => runTasks(account, ALL_TASKS);
 
 /** Rejects when the calendar cannot be written. */
 export const refreshCalendar = (account) => runTask(account, syncCalendar);
+
+/** Runs `sendRequest`, a check of `caseId` whose result the user is waiting for, so that the push it causes does not cover that result. */
+export const runWithoutCaseBanner = async (account, caseId, sendRequest) => {
+  const restoreBanners = hideCaseBanners(caseId);
+  try {
+    return await sendRequest();
+  } finally {
+    runTasks(account, [receivePushes]).then(restoreBanners);
+  }
+};
 
 export const waitForReminders = (account) => {
   const { calendarQueue, notificationQueue } = getRunner(account);

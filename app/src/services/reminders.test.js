@@ -9,7 +9,8 @@ import { renderSignedIn } from '../../test/renderSignedIn';
 import { syncInBackground } from '../state/backgroundSync';
 import { restoreAccount } from '../state/session';
 import { addDays, getToday } from '../utils/dates';
-import { refreshReminders, stopReminders } from './reminders';
+import { refreshCase } from './cases';
+import { refreshReminders, stopReminders, waitForReminders } from './reminders';
 import { saveSession } from './session';
 
 const NEXT_DATE = addDays(getToday(), 5);
@@ -22,8 +23,8 @@ const createDevice = (permission = 'granted') =>
 
 const signIn = (options) => renderSignedIn(null, { user: USER, device: createDevice(), ...options });
 
-const queuePush = (fakeApi) => {
-  fakeApi.setResponse('GET /notifications', { data: [PUSH] });
+const queuePush = (fakeApi, push = PUSH) => {
+  fakeApi.setResponse('GET /notifications', { data: [push] });
   fakeApi.setResponse('POST /notifications/acknowledge', () => {
     fakeApi.setResponse('GET /notifications', { data: [] });
     return { status: 204 };
@@ -51,6 +52,36 @@ it('shows a push once when its acknowledgement is lost', async () => {
   await refreshReminders(account);
 
   expect(device.notifications.displayed).toEqual([PUSH]);
+});
+
+describe('a push during the user’s own check of case-1', () => {
+  const checkCase = (account, fakeApi) => {
+    fakeApi.setResponse('POST /cases/case-1/refresh', { data: UPCOMING_CASE });
+    return act(() => refreshCase(account, { caseId: 'case-1' }).then(() => waitForReminders(account)));
+  };
+
+  it.each([
+    ['has no banner', {}, true],
+    ['keeps its banner for a date moved earlier', { hasSound: true }, undefined],
+    ['keeps its banner for another case', { caseId: 'case-2' }, undefined],
+  ])('%s', async (description, pushFields, expectedIsBannerHidden) => {
+    const { account, device, fakeApi } = await signIn();
+    queuePush(fakeApi, { ...PUSH, ...pushFields });
+
+    await checkCase(account, fakeApi);
+
+    expect(device.notifications.displayed.map(({ isBannerHidden }) => isBannerHidden)).toEqual([expectedIsBannerHidden]);
+  });
+
+  it('does not affect a later push', async () => {
+    const { account, device, fakeApi } = await signIn();
+    await checkCase(account, fakeApi);
+    queuePush(fakeApi);
+
+    await refreshReminders(account);
+
+    expect(device.notifications.displayed).toEqual([PUSH]);
+  });
 });
 
 it('pulls a change and updates the calendar on the "changed" event', async () => {

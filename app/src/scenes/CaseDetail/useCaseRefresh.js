@@ -5,10 +5,11 @@ import { refreshCase } from '../../services/cases';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useAction } from '../../state/useAction';
+import { describeRefreshResult } from './refreshResult';
 
 const SCOPES = {
-  record: { portalRoute: 'PortalRefresh', successMessage: 'Up to date with eCourts.' },
-  business: { portalRoute: 'PortalBusiness', successMessage: 'Asked eCourts. The business appears here as it arrives.' },
+  record: { portalRoute: 'PortalRefresh' },
+  business: { portalRoute: 'PortalBusiness', unchangedText: 'Asked eCourts. The business appears here as it arrives.' },
 };
 
 const PORTAL_OFFER = {
@@ -23,7 +24,7 @@ const hasCourtSource = async ({ database }) => (await getUser(database)).capabil
 
 /** Returns the action that reads the case's court record again: from the server's source, or else on the portal. */
 export const useCaseRefresh = (courtCase, scope = 'record') => {
-  const { portalRoute, successMessage } = SCOPES[scope];
+  const { portalRoute, unchangedText } = SCOPES[scope];
   const account = useAccount();
   const navigation = useNavigation();
   const requestConfirmation = useConfirm();
@@ -31,8 +32,9 @@ export const useCaseRefresh = (courtCase, scope = 'record') => {
 
   const openPortal = () => navigation.navigate(portalRoute, { caseId: courtCase.id });
 
-  const reportResult = ({ syncError }) => {
-    if (!syncError) showToast(successMessage);
+  const reportResult = (refreshedCase) => {
+    const { syncError } = refreshedCase;
+    if (!syncError) showToast(describeRefreshResult(courtCase, refreshedCase, unchangedText));
     else if (syncError === 'not_found') showToast('No case found for this CNR. What you saved is kept.', { isError: true });
     else if (navigation.isFocused()) requestConfirmation(PORTAL_OFFER).then((isConfirmed) => isConfirmed && openPortal());
     else showToast('eCourts isn’t responding. What you saved is kept.', { isError: true });

@@ -2,6 +2,7 @@ import { refreshFromPortal } from '../../services/portal';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import CaseLoader from '../CaseDetail/CaseLoader';
+import { describeRefreshResult } from '../CaseDetail/refreshResult';
 import PortalCaseScreen from './PortalCaseScreen';
 
 const PortalRefreshScreen = ({ navigation, route }) => {
@@ -9,16 +10,16 @@ const PortalRefreshScreen = ({ navigation, route }) => {
   const account = useAccount();
   const showToast = useToast();
 
-  const returnToCase = () => {
-    showToast('Up to date with eCourts.');
+  const checkCase = async (courtCase, visit) => describeRefreshResult(courtCase, await refreshFromPortal(account, { caseId, visit }));
+
+  const returnToCase = (resultText) => {
+    showToast(resultText);
     navigation.goBack();
   };
 
   return (
     <CaseLoader caseId={caseId}>
-      {(courtCase) => (
-        <PortalCaseScreen courtCase={courtCase} processVisit={(visit) => refreshFromPortal(account, { caseId, visit })} onFinish={returnToCase} />
-      )}
+      {(courtCase) => <PortalCaseScreen courtCase={courtCase} processVisit={(visit) => checkCase(courtCase, visit)} onFinish={returnToCase} />}
     </CaseLoader>
   );
 };
