@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
 import ScreenFooter from '../../components/ScreenFooter';
+import { listCasesByIds } from '../../database/caseList';
 import { refreshFromPortal } from '../../services/portal';
 import { useAccount } from '../../state/session';
+import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { useToday } from '../../state/useToday';
 import { formatCaseNumber } from '../../utils/caseText';
 import { formatDate } from '../../utils/dates';
@@ -10,34 +12,43 @@ import { getUpcomingDate } from '../../utils/effectiveNextHearing';
 import DateCheckSummary from './DateCheckSummary';
 import PortalCaseScreen from './PortalCaseScreen';
 
-const SKIPPED_OUTCOME = { text: 'Skipped', isUpdated: false };
-
-const describeOutcome = (courtCase, today) => {
+const describeOutcome = (courtCase, { isChecked, today }) => {
   if (courtCase.status === 'disposed') return { text: 'Disposed', isUpdated: true };
   const upcomingDate = getUpcomingDate(courtCase, today);
-  return upcomingDate ? { text: `Next date ${formatDate(upcomingDate)}`, isUpdated: true } : { text: 'No new date yet', isUpdated: false };
+  if (upcomingDate) return { text: `Next date ${formatDate(upcomingDate)}`, isUpdated: true };
+  return { text: isChecked ? 'No new date yet' : 'Skipped', isUpdated: false };
 };
+
+// An outcome comes from the stored case, because a page can be saved before, or just after, the user leaves it with Skip or Finish.
+const listOutcomes = (openedCases, storedCases, today) =>
+  openedCases.map((openedCase) => {
+    const courtCase = storedCases.find(({ id }) => id === openedCase.id) ?? openedCase;
+    const isChecked = courtCase.lastSyncedAt !== openedCase.lastSyncedAt;
+    return { id: courtCase.id, courtCase, ...describeOutcome(courtCase, { isChecked, today }) };
+  });
 
 /** Opens each of the list rows `route.params.cases` in turn. */
 const PortalDateCheckScreen = ({ route }) => {
   const { cases } = route.params;
   const account = useAccount();
   const today = useToday();
-  const [outcomes, setOutcomes] = useState([]);
+  const [caseIndex, setCaseIndex] = useState(0);
   const [isStopped, setIsStopped] = useState(false);
-  const courtCase = cases[outcomes.length];
-  const previousOutcome = outcomes.at(-1);
+  const openedCases = cases.slice(0, caseIndex + 1);
+  const openedIds = openedCases.map(({ id }) => id);
+  const { data: storedCases = [] } = useDatabaseQuery(listCasesByIds, openedIds, ['cases']);
+  const outcomes = listOutcomes(openedCases, storedCases, today);
+  const courtCase = cases[caseIndex];
+  const previousOutcome = outcomes[caseIndex - 1];
 
   if (!courtCase || isStopped) return <DateCheckSummary outcomes={outcomes} />;
 
-  const addOutcome = (outcome) => setOutcomes([...outcomes, { ...outcome, id: courtCase.id, courtCase }]);
-
-  const checkCase = async (visit) => describeOutcome(await refreshFromPortal(account, { caseId: courtCase.id, visit }), today);
+  const openNextCase = () => setCaseIndex(caseIndex + 1);
 
   const footer = (
     <ScreenFooter gutter={12}>
       {previousOutcome && <Button fill label="Finish" size="compact" variant="text" onPress={() => setIsStopped(true)} />}
-      <Button fill label="Skip" size="compact" variant="soft" onPress={() => addOutcome(SKIPPED_OUTCOME)} />
+      <Button fill label="Skip" size="compact" variant="soft" onPress={openNextCase} />
     </ScreenFooter>
   );
 
@@ -45,11 +56,11 @@ const PortalDateCheckScreen = ({ route }) => {
     <PortalCaseScreen
       key={courtCase.id}
       courtCase={courtCase}
-      title={`Case ${outcomes.length + 1} of ${cases.length}`}
+      title={`Case ${caseIndex + 1} of ${cases.length}`}
       instruction={previousOutcome && `${formatCaseNumber(previousOutcome.courtCase)}: ${previousOutcome.text}. Type the CAPTCHA for the next case.`}
       footer={footer}
-      processVisit={checkCase}
-      onFinish={addOutcome}
+      processVisit={(visit) => refreshFromPortal(account, { caseId: courtCase.id, visit })}
+      onFinish={openNextCase}
     />
   );
 };

@@ -1,14 +1,19 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
-import { buildCase, buildUser } from '../../../test/factories';
+import { buildCase, buildHearing, buildUser } from '../../../test/factories';
+import { buildCasePage } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
-import { renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 const REFRESH_ROUTE = 'POST /cases/case-1/refresh';
 const RESULT_MESSAGE = { type: 'result', pageHtml: '<table></table>', businessDates: [] };
 const USER_WITHOUT_SOURCE = buildUser({ capabilities: { courtSource: false } });
 
-const FakeWebView = (props) => <View testID="web-view" {...props} />;
+const FakeWebView = ({ ref, ...props }) => {
+  useImperativeHandle(ref, () => ({ injectJavaScript: () => {} }));
+  return <View testID="web-view" {...props} />;
+};
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
@@ -77,4 +82,35 @@ it('returns to Add case with its usual error when the portal does not know the C
   await postMessage({ ...RESULT_MESSAGE, pageHtml: 'This Case Code does not exists' });
 
   expect(await screen.findByText('No case found for this CNR')).toBeOnTheScreen();
+});
+
+describe('the check of Date awaited cases', () => {
+  const startCheck = async () => {
+    const device = createFakeDevice({ views: { WebView: FakeWebView } });
+    const app = await renderApp({ cases: [buildCase({ nextHearing: '2024-12-02' })], device });
+    fireEvent.press(await screen.findByText('Date awaited 1'));
+    await pressControl('button', 'Check on eCourts');
+    return app;
+  };
+
+  it('lists an unchecked case as skipped', async () => {
+    await startCheck();
+
+    await pressControl('button', 'Skip');
+
+    expect(await screen.findByText('Skipped')).toBeOnTheScreen();
+  });
+
+  it('lists the saved date of a case that is skipped during its business fetch', async () => {
+    const { fakeApi } = await startCheck();
+    const updatedCase = buildCase({ nextHearing: '2099-01-12', hearings: [buildHearing({ date: '2024-12-02', isBusinessFetched: false })] });
+    fakeApi.setResponse(REFRESH_ROUTE, { data: updatedCase });
+    fakeApi.setResponse('GET /cases', { data: buildCasePage({ cases: [updatedCase] }) });
+    await postMessage({ ...RESULT_MESSAGE, businessDates: ['02-12-2024'] });
+    await screen.findByText('Getting the latest business');
+
+    await pressControl('button', 'Skip');
+
+    expect(await screen.findByText('Next date Mon, 12 Jan 2099')).toBeOnTheScreen();
+  });
 });
