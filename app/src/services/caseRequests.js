@@ -3,13 +3,26 @@ import { listCaseMutations } from '../database/outbox';
 
 export const listUnsentMutations = async (database, caseId) => listCaseMutations(database, [await resolveCaseId(database, caseId)]);
 
-/** Runs an online-only action: sends the case's unsent edits, calls `sendRequest(serverCaseId)`, and pulls the result. */
+const sendUnsentEdits = async ({ database, sync }, caseId) => {
+  if ((await listUnsentMutations(database, caseId)).length === 0) return;
+  await sync.syncNow();
+  const { error } = sync.getStatus();
+  if (error?.isNetworkError) throw error;
+};
+
+/**
+ * Runs an online-only action: sends the case's unsent edits, calls `sendRequest(serverCaseId)`, and pulls the result.
+ * It rejects at the first network error, because on a stalled connection each further step would add a timeout.
+ */
 export const sendCaseRequest = async ({ database, sync }, caseId, sendRequest) => {
-  const mutations = await listUnsentMutations(database, caseId);
-  if (mutations.length > 0) await sync.syncNow();
+  await sendUnsentEdits({ database, sync }, caseId);
   try {
-    return await sendRequest(await resolveCaseId(database, caseId));
-  } finally {
+    const response = await sendRequest(await resolveCaseId(database, caseId));
     await sync.requestSync();
+    return response;
+  } catch (error) {
+    const pull = sync.requestSync();
+    if (!error.isNetworkError) await pull;
+    throw error;
   }
 };
