@@ -70,4 +70,6 @@ export const searchCases = async (database, { query, field = 'all', role, limit 
   return { rows: await listCasesByIds(database, caseIds), totalCount, hasSimilarMatches };
 };
 
+export const countMatchingCases = (database, { query, field, role }) => countMatches(database, buildSearchExpressions({ query, field, role }).all);
+
 export const findMatchingCaseIds = (database, { query }) => listMatchIds(database, buildSearchExpressions({ query, field: 'all' }).all, NO_LIMIT);

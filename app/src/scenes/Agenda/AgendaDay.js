@@ -1,8 +1,8 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
+import NotSyncedYet from '../../components/NotSyncedYet';
 import SkeletonRows from '../../components/SkeletonRows';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { listCasesOnDay } from '../../database/agenda';
@@ -19,7 +19,7 @@ const getAgendaDay = async (database, { date }) => ({ date, cases: await listCas
 
 const AgendaDay = ({ date }) => {
   const refreshControl = usePullToRefresh();
-  const { hasCompletedFirstPull, isOnline, error: syncError } = useSyncStatus();
+  const { hasCompletedFirstPull } = useSyncStatus();
   const { data: day, error, refetch } = useDatabaseQuery(getAgendaDay, { date }, ['cases']);
 
   if (error) return <ErrorState title="Your diary couldn’t be read" error={error} onRetry={refetch} />;
@@ -36,24 +36,12 @@ const AgendaDay = ({ date }) => {
       />
     );
   }
-  if (hasCompletedFirstPull) {
-    return (
-      <EmptyState
-        icon={CalendarCheck}
-        title="No cases listed"
-        message={`Nothing in your diary for ${formatDate(day.date)}.`}
-        refreshControl={refreshControl}
-      />
-    );
-  }
-  // Before the first pull, an empty day must not read as a free one.
-  if (isOnline && !syncError) return <SkeletonRows />;
+  if (!hasCompletedFirstPull) return <NotSyncedYet />;
   return (
     <EmptyState
-      icon={CloudDownload}
-      tone="warning"
-      title="Not synced yet"
-      message="Your cases appear here after this phone’s first sync."
+      icon={CalendarCheck}
+      title="No cases listed"
+      message={`Nothing in your diary for ${formatDate(day.date)}.`}
       refreshControl={refreshControl}
     />
   );

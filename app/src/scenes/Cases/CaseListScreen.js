@@ -16,6 +16,7 @@ import CaseSearchBar from './CaseSearchBar';
 import CaseSearchResults from './CaseSearchResults';
 import FilteredCaseList from './FilteredCaseList';
 import NoCases from './NoCases';
+import OtherRoleBanner from './OtherRoleBanner';
 
 const ROLE_OPTIONS = [
   { value: 'owner', label: 'Mine' },
@@ -30,6 +31,10 @@ const CaseListScreen = ({ navigation, route }) => {
   const [field, setField] = useState('all');
   const { data: counts, error, refetch } = useDatabaseQuery(countCases, { role, today }, ['cases']);
   const hasNoCases = counts?.pending === 0 && counts.disposed === 0;
+  const searchText = hasNoCases ? '' : query.trim();
+  const otherRoleOption = ROLE_OPTIONS.find(({ value }) => value !== role);
+  // A junior who only covers others' cases opens the app on an empty Mine.
+  const isOtherRoleRelevant = searchText !== '' || (hasNoCases && role === 'owner');
 
   // A link to a filter of the user's own cases replaces whatever the list was showing.
   useEffect(() => {
@@ -56,7 +61,7 @@ const CaseListScreen = ({ navigation, route }) => {
     if (error) return <ErrorState title="Your cases couldn’t be read" error={error} onRetry={refetch} />;
     if (!counts) return <SkeletonRows />;
     if (hasNoCases) return <NoCases role={role} />;
-    if (query.trim()) return <CaseSearchResults role={role} query={query.trim()} field={field} onSearchAllFields={() => setField('all')} />;
+    if (searchText) return <CaseSearchResults role={role} query={searchText} field={field} onSearchAllFields={() => setField('all')} />;
     return (
       <>
         <CaseFilters filter={filter} counts={counts} onChange={setFilter} />
@@ -70,6 +75,7 @@ const CaseListScreen = ({ navigation, route }) => {
     <Screen header={header}>
       <Content>
         <CaseListBanners />
+        {isOtherRoleRelevant && <OtherRoleBanner key={role} roleOption={otherRoleOption} query={searchText} field={field} onSelectRole={setRole} />}
         {renderContent()}
       </Content>
     </Screen>

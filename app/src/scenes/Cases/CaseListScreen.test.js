@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCase } from '../../../test/factories';
-import { buildCasePage } from '../../../test/fakeApi';
-import { renderApp } from '../../../test/renderApp';
+import { buildCasePage, NETWORK_FAILURE } from '../../../test/fakeApi';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { pressControl, renderApp } from '../../../test/renderApp';
+import { updateCase } from '../../services/cases';
 import { addDays, getToday } from '../../utils/dates';
 
 const buildListedCase = (caseNumber, dayOffset, fields) =>
@@ -21,6 +23,43 @@ it('lists a shared case under Shared with its owner', async () => {
   fireEvent.press(screen.getByRole('tab', { name: 'Shared' }));
 
   expect(await screen.findByText('Shared by Arjun Nair')).toBeOnTheScreen();
+});
+
+it('leads from a search of Mine to its matches under Shared', async () => {
+  await renderApp({ cases: [buildListedCase(1, 3), buildListedCase(2, 3, { role: 'advocate', petitioner: 'Ganesh Agencies' })] });
+  fireEvent.changeText(await screen.findByLabelText('Search cases'), 'ganesh');
+
+  await pressControl('button', '1 match under Shared');
+
+  expect(await screen.findByText('O.S. 2/2022')).toBeOnTheScreen();
+});
+
+it('leads from an empty Mine to the shared cases', async () => {
+  await renderApp({ cases: [buildListedCase(2, 3, { role: 'advocate' })] });
+
+  await pressControl('button', '1 case under Shared');
+
+  expect(await screen.findByText('O.S. 2/2022')).toBeOnTheScreen();
+});
+
+it('does not present the diary as empty before the first sync', async () => {
+  const subscribe = (listener) => {
+    listener(false);
+    return () => {};
+  };
+
+  await renderApp({ device: createFakeDevice({ network: { subscribe } }) });
+
+  expect(await screen.findByRole('heading', { name: 'Not synced yet' })).toBeOnTheScreen();
+});
+
+it('says that unsent changes are saved when a sync fails', async () => {
+  const { account, fakeApi } = await renderApp({ cases: [buildListedCase(1, 3)] });
+  fakeApi.setResponse('GET /cases', NETWORK_FAILURE);
+
+  await act(() => updateCase(account, { caseId: 'case-1', label: 'Partition suit' }));
+
+  expect(await screen.findByText(/1 change is saved on this phone/)).toBeOnTheScreen();
 });
 
 it('syncs on pull to refresh', async () => {

@@ -18,7 +18,10 @@ const CaseSearchResults = ({ role, query, field, onSearchAllFields }) => {
   if (!results) return <SkeletonRows />;
   if (results.totalCount === 0) {
     return (
-      <EmptyState icon={SearchIcon} title="No matching cases" message={`Nothing matches “${query}”. Try a party’s name or just the case number.`}>
+      <EmptyState
+        icon={SearchIcon}
+        title="No matching cases"
+        message={`Nothing here matches “${query}”. Try a party’s name or just the case number.`}>
         {field !== 'all' && <Button label="Search all fields" variant="soft" onPress={onSearchAllFields} />}
       </EmptyState>
     );

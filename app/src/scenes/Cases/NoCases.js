@@ -5,7 +5,7 @@ import Users from 'lucide-react-native/icons/users';
 import Button from '../../components/Button';
 import DiaryPicture from '../../components/DiaryPicture';
 import EmptyState from '../../components/EmptyState';
-import SkeletonRows from '../../components/SkeletonRows';
+import NotSyncedYet from '../../components/NotSyncedYet';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { useUser } from '../../state/session';
 import { useSyncStatus } from '../../state/syncStatus';
@@ -14,9 +14,10 @@ const NoCases = ({ role }) => {
   const navigation = useNavigation();
   const user = useUser();
   const refreshControl = usePullToRefresh();
-  const { hasCompletedFirstPull, isOnline, error } = useSyncStatus();
+  const { hasCompletedFirstPull } = useSyncStatus();
+  const addButton = <Button label="Add case by CNR" icon={Plus} onPress={() => navigation.navigate('AddCase')} />;
 
-  if (!hasCompletedFirstPull && isOnline && !error) return <SkeletonRows />;
+  if (!hasCompletedFirstPull) return <NotSyncedYet>{role === 'owner' && addButton}</NotSyncedYet>;
   if (role === 'advocate') {
     return (
       <EmptyState
@@ -33,7 +34,7 @@ const NoCases = ({ role }) => {
       title="Start your diary"
       message="Add a case by its CNR and its hearings, orders and next date come with it."
       refreshControl={refreshControl}>
-      <Button label="Add case by CNR" icon={Plus} onPress={() => navigation.navigate('AddCase')} />
+      {addButton}
       <Button label="Import from the eCourts app" icon={Download} variant="soft" onPress={() => navigation.navigate('Import')} />
       <Button label="Add a case without a CNR" variant="text" onPress={() => navigation.navigate('AddManualCase')} />
     </EmptyState>
