@@ -17,12 +17,26 @@ test('personal cause list', async ({ page, phone }) => {
   await openApp(page, await getSeededAdvocate());
   await openTab(phone, 'Cause lists');
   await expect(phone.getByRole('button', { name: 'Share PDF' })).toBeVisible();
+  await expect(phone.getByText('Some of your cases may be missing here.')).toBeHidden();
   await captureScreen(page, 'cause-list-personal');
 
   await pickDate(phone, 'Date', DISTANT_SUNDAY);
   await captureScreen(page, 'cause-list-personal-empty');
   await openTab(phone, 'Court');
   await captureScreen(page, 'cause-list-court-start');
+
+  await openTab(phone, 'Diary');
+  await pressButton(phone, 'Share cause list');
+  await expect(phone.getByRole('heading', { name: 'Personal cause list' })).toBeVisible();
+  await captureScreen(page, 'cause-list-from-diary');
+});
+
+test('personal cause list before the first sync', async ({ page, phone, advocate }) => {
+  await page.addInitScript(() => localStorage.setItem('preview:isOffline', 'true'));
+  await openApp(page, advocate);
+  await openTab(phone, 'Cause lists');
+  await expect(phone.getByText('Some of your cases may be missing here.')).toBeVisible();
+  await captureScreen(page, 'cause-list-personal-not-synced');
 });
 
 test('court cause list', async ({ page, phone, advocate }) => {
@@ -62,6 +76,7 @@ test('export', async ({ page, phone }) => {
   await openApp(page, await getSeededAdvocate());
   await chooseMenuItem(phone, 'Cases menu', 'Export cases');
   await expect(phone.getByRole('button', { name: /^Export \d+ case/ })).toBeVisible();
+  await expect(phone.getByText('Some of your cases may be missing here.')).toBeHidden();
   await captureScreen(page, 'export');
 
   await openTab(phone, 'Filing date');

@@ -32,6 +32,15 @@ it('shares the next day’s personal list as text', async () => {
   await waitFor(() => expect(device.shareSheet.shareText).toHaveBeenCalledWith(expect.stringContaining('1. O.S. 448/2022')));
 });
 
+it('warns that the list may be incomplete before the first sync', async () => {
+  const device = createFakeDevice({ views: {} });
+  device.network.setOnline(false);
+
+  await openCauseLists({ device });
+
+  expect(await screen.findByText(/Some of your cases may be missing here/)).toBeOnTheScreen();
+});
+
 it('opens a recent court’s list in one tap', async () => {
   const { fakeApi } = await openRecentCourts();
   fakeApi.setResponse('POST /cause-lists', { data: buildCauseList([]) });
