@@ -35,7 +35,8 @@ def grant_access(case: Case, user: User) -> None:
 
 def remove_access(case: Case, user: User) -> None:
     """End a fellow advocate's access. Call it inside `write_case`. It has no effect on the owner."""
-    case.accesses.filter(user=user, role=CaseAccess.Role.ADVOCATE).update(is_removed=True, date_changed=False)
+    accesses = case.accesses.filter(user=user, role=CaseAccess.Role.ADVOCATE)
+    accesses.update(is_removed=True, date_changed=False, date_changed_at=None)
 
 
 def acknowledge_date_change(case_id: UUID, user: User, date_changed_at: datetime) -> None:

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from django.db import transaction
 
-from cases.models import Case
+from cases.models import Case, CaseAccess
 from cases.signals import DateChange
 from notifications.messages import build_date_change_message, build_summary_message, is_moved_earlier
 from notifications.models import DeferredDateChange
@@ -32,17 +32,17 @@ def defer_date_changes() -> Iterator[None]:
 
 def announce_date_change(change: DateChange) -> None:
     case = Case.objects.get(id=change.case_id)
+    user_ids = change.user_ids - _get_notified_user_ids(case)
     if _is_deferring.get() and not is_moved_earlier(case, change.previous_date):
         rows = [
-            DeferredDateChange(user_id=user_id, case=case, previous_date=change.previous_date)
-            for user_id in change.user_ids
+            DeferredDateChange(user_id=user_id, case=case, previous_date=change.previous_date) for user_id in user_ids
         ]
         DeferredDateChange.objects.bulk_create(rows, ignore_conflicts=True)
         return
     # This push supersedes any change of the case that still waits for a summary.
     DeferredDateChange.objects.filter(case=case).delete()
     message = build_date_change_message(case, change.previous_date)
-    for user_id in change.user_ids:
+    for user_id in user_ids:
         send_push(user_id, message)
 
 
@@ -56,6 +56,18 @@ def send_deferred_date_changes(deferred_before: datetime | None = None) -> None:
             _send_user_changes(user_id)
         except Exception:
             logger.exception("deferred date changes were not sent to user_id=%s", user_id)
+
+
+def _get_notified_user_ids(case: Case) -> set[UUID]:
+    """Return the users to whom another case with this CNR, owned or shared, has announced the same change."""
+    # Only the push of this case names its advocate's conflicting date.
+    if case.conflicting_next_hearing:
+        return set()
+    equivalent_cases = Case.objects.filter(
+        cnr=case.cnr, status=case.status, prev_next_hearing=case.prev_next_hearing, next_hearing=case.next_hearing
+    ).exclude(id=case.id)
+    accesses = CaseAccess.objects.filter(case__in=equivalent_cases, is_removed=False).exclude(date_changed_at=None)
+    return set(accesses.values_list("user_id", flat=True))
 
 
 @transaction.atomic

@@ -29,6 +29,14 @@ def case(user):
     return CaseFactory(owner=user, next_hearing=FEBRUARY_10)
 
 
+@pytest.fixture
+def shared_case(case):
+    """Another advocate's case with the CNR of `case`, shared with the owner of `case`."""
+    shared_case = CaseFactory(cnr=case.cnr, next_hearing=FEBRUARY_10)
+    add_fellow_advocate(shared_case, case.owner)
+    return shared_case
+
+
 def merge_record(case, **fields):
     merge_court_record(case.id, CourtRecord(cnr=case.cnr, **fields), RecordOrigin.COURT_SOURCE)
 
@@ -80,6 +88,39 @@ def test_fellow_advocate_gets_push(case, sent_pushes):
     merge_record(case, next_hearing=MARCH_3)
 
     assert {user_id for user_id, _ in sent_pushes} == {case.owner_id, fellow_advocate.id}
+
+
+@pytest.mark.parametrize("is_own_case_first", [True, False])
+def test_owned_and_shared_cnr_is_announced_once_to_each_user(case, shared_case, sent_pushes, is_own_case_first):
+    for changed_case in [case, shared_case] if is_own_case_first else [shared_case, case]:
+        merge_record(changed_case, next_hearing=MARCH_3)
+
+    assert sorted(user_id for user_id, _ in sent_pushes) == sorted([case.owner_id, shared_case.owner_id])
+
+
+def test_owned_and_shared_cnr_is_one_change_of_a_run(case, shared_case, sent_pushes):
+    merge_in_scheduled_run(case, shared_case, next_hearing=MARCH_3)
+
+    send_deferred_date_changes()
+
+    assert get_titles(sent_pushes) == ["Date updated: O.S. 448/2022"] * 2
+
+
+def test_silent_update_of_shared_case_does_not_suppress_push(case, sent_pushes):
+    add_fellow_advocate(CaseFactory(cnr=case.cnr, next_hearing=MARCH_3, prev_next_hearing=FEBRUARY_10), case.owner)
+
+    merge_record(case, next_hearing=MARCH_3)
+
+    assert [user_id for user_id, _ in sent_pushes] == [case.owner_id]
+
+
+def test_conflict_with_own_date_is_announced_after_shared_case(case, shared_case, sent_pushes):
+    AdjournmentFactory(case=case, next_date=date(2025, 4, 7), replaced_court_date=FEBRUARY_10)
+    merge_record(shared_case, next_hearing=MARCH_3)
+
+    merge_record(case, next_hearing=MARCH_3)
+
+    assert sent_pushes[-1][1].body.startswith("Next date Mon, 3 Mar 2025 on eCourts. Your date is Mon, 7 Apr 2025.")
 
 
 def test_25_changes_of_one_run_send_one_silent_summary(user, sent_pushes):
