@@ -16,12 +16,13 @@ def save_adjournment(case_id: UUID, hearing_date: date, next_date: date | None, 
     if next_date is not None:
         _validate_adjournment_dates(hearing_date, next_date)
     with write_case(case_id) as case:
+        stored = case.adjournments.filter(hearing_date=hearing_date).first()
+        # A merge can precede a replayed request, which must neither undo its resolution nor hide its conflict.
+        if stored and (stored.updated_at, stored.next_date) == (fields["updated_at"], next_date):
+            fields["is_resolved"] = stored.is_resolved or fields.get("is_resolved", False)
+            fields.setdefault("replaced_court_date", stored.replaced_court_date)
         fields.setdefault("replaced_court_date", case.next_hearing)
         adjournment = Adjournment(case=case, hearing_date=hearing_date, next_date=next_date, **fields)
-        stored = case.adjournments.filter(hearing_date=hearing_date).first()
-        # A merge resolves an adjournment without changing `updated_at`, and a replayed request must not undo that.
-        if stored and (stored.updated_at, stored.next_date) == (adjournment.updated_at, adjournment.next_date):
-            adjournment.is_resolved |= stored.is_resolved
         _save_if_last_writer(adjournment, stored)
 
 

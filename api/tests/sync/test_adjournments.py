@@ -51,6 +51,15 @@ def test_replay_does_not_undo_resolution(api_client, case):
     assert put_adjournment(api_client, case).json()["effectiveNextHearing"] == "2025-03-03"
 
 
+def test_replay_does_not_hide_conflict(api_client, case):
+    put_adjournment(api_client, case)
+    merge_court_date(case, date(2025, 1, 20))
+
+    body = put_adjournment(api_client, case).json()
+
+    assert (body["effectiveNextHearing"], body["conflictingNextHearing"]) == ("2025-01-20", "2025-02-10")
+
+
 def test_older_edit_does_not_restore_deleted_adjournment(api_client, case):
     put_adjournment(api_client, case)
     api_client.delete(f"/cases/{case.id}/adjournments/2025-01-06")
