@@ -27,6 +27,9 @@ class RecordOrigin(enum.Enum):
 def merge_court_record(case_id: UUID, record: CourtRecord, origin: RecordOrigin) -> DateChange | None:
     """Merge `record` into one case. Return the change to announce, which `court_date_changed` carries too."""
     with write_case(case_id) as case:
+        # The owner can have corrected the CNR during the fetch.
+        if case.cnr != record.cnr:
+            return None
         previous_date, was_disposed = case.next_hearing, case.is_disposed
         # The first contact with the court corrects imported or typed values, which is not a date change.
         is_silent = not case.is_court_confirmed

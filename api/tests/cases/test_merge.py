@@ -47,6 +47,15 @@ def test_outdated_record_changes_no_date_or_status(case):
     assert (case.status, case.next_hearing, case.decision_date) == ("pending", FEBRUARY_10, None)
 
 
+def test_record_of_a_cnr_corrected_during_the_fetch_changes_nothing(case):
+    record = CourtRecord(cnr="KAMS020044812022", last_hearing_date=JANUARY_6, next_hearing=MARCH_3)
+
+    merge_court_record(case.id, record, RecordOrigin.COURT_SOURCE)
+
+    case.refresh_from_db()
+    assert case.next_hearing == FEBRUARY_10
+
+
 def test_record_from_before_first_hearing_does_not_undo_disposal():
     case = CaseFactory(status="disposed", last_hearing_date=JANUARY_6)
 
