@@ -6,7 +6,7 @@ from datetime import date, datetime, time, timedelta
 from uuid import UUID
 
 from django.conf import settings
-from django.db.models import QuerySet
+from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
 from cases.models import Client
@@ -31,13 +31,16 @@ def queue_auto_sms(now: datetime) -> list[UUID]:
 
 
 def _get_due_clients(today: date) -> QuerySet[Client]:
-    return Client.objects.filter(
+    """Return one client per case and mobile, because members of a family often give the same number."""
+    clients = Client.objects.filter(
         is_deleted=False,
         case__owner__auto_sms_enabled=True,
         case__owner__is_active=True,
         case__effective_next_hearing=today + timedelta(days=1),
         case__conflicting_next_hearing=None,
-    ).exclude(messages__due_date=today)
+    )
+    messages = MessageLog.objects.filter(case=OuterRef("case"), client__mobile=OuterRef("mobile"), due_date=today)
+    return clients.exclude(Exists(messages)).order_by("case_id", "mobile", "name").distinct("case_id", "mobile")
 
 
 def _queue_case_messages(case_id: UUID, today: date) -> list[UUID]:

@@ -11,14 +11,15 @@ from django.utils import timezone
 from accounts.emails import EmailDeliveryError, send_email
 from cases.models import Client
 from cases.writes import CaseDeletedError, write_case
-from messaging.content import MessageContent
+from config.dates import get_today
+from messaging.content import MessageContent, build_content
 from messaging.errors import GatewayError
 from messaging.models import MessageLog
 from messaging.sms.sender import get_sms_sender
 
 logger = logging.getLogger(__name__)
 
-# An older message is not sent, because its date may have changed since it was queued.
+# An older message fails instead, so that the advocate can tell the client another way.
 CLAIM_TIMEOUT = timedelta(minutes=30)
 DELIVERY_TIMEOUT = CLAIM_TIMEOUT + timedelta(minutes=2)
 
@@ -55,6 +56,10 @@ def _send_message(message: MessageLog) -> MessageLog.Status:
         # The client, or the client's email, was deleted after the message was queued.
         return MessageLog.Status.FAILED
     content = MessageContent(**message.content)
+    current_content = build_content(message.case, message.due_date or get_today())
+    if content.variables["update"] != current_content.variables["update"]:
+        # The next date or the status changed after the message was queued.
+        return MessageLog.Status.FAILED
     try:
         if message.channel == MessageLog.Channel.EMAIL:
             _send_client_email(recipient, content, reply_to=message.case.owner.email)

@@ -81,6 +81,15 @@ def test_account_must_be_enabled_and_active(run_job, list_sent_messages, owner_f
     assert list_sent_messages() == []
 
 
+def test_clients_with_one_mobile_get_one_sms(case, run_job, list_sent_messages):
+    ClientFactory.create_batch(2, case=case)
+
+    run_job()
+    run_job("2027-01-10T18:05+05:30")
+
+    assert list_sent_messages() == [("9000000001", TEXT)]
+
+
 def test_disposed_case_is_skipped(user, run_job, list_sent_messages):
     ClientFactory(case=CaseFactory(owner=user, status="disposed", next_hearing=date(2027, 1, 11)))
 
@@ -171,6 +180,15 @@ def test_recovery_fails_an_expired_message(queued_message, run_recovery, list_se
     time_machine.shift(timedelta(hours=1))
 
     run_recovery()
+
+    assert MessageLog.objects.get().status == "failed"
+    assert list_sent_messages() == []
+
+
+def test_message_whose_date_changed_since_fails(case, queued_message, list_sent_messages):
+    AdjournmentFactory(case=case, next_date=date(2027, 2, 1), replaced_court_date=date(2027, 1, 11))
+
+    deliver_message(queued_message.id)
 
     assert MessageLog.objects.get().status == "failed"
     assert list_sent_messages() == []
