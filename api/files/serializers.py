@@ -7,12 +7,23 @@ from files.storage import check_file_size
 
 
 class AttachmentSerializer(ResponseSerializer):
+    case_id = serializers.UUIDField()
     # The other states exist only on the device that is uploading.
     upload_state = serializers.ChoiceField(["done"], default="done")
 
     class Meta:
         model = Attachment
-        fields = ["id", "name", "mime", "size_bytes", "storage_key", "thumbnail_key", "upload_state", "created_at"]
+        fields = [
+            "id",
+            "case_id",
+            "name",
+            "mime",
+            "size_bytes",
+            "storage_key",
+            "thumbnail_key",
+            "upload_state",
+            "created_at",
+        ]
 
 
 class FileUploadSerializer(serializers.Serializer):

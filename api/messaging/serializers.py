@@ -5,11 +5,12 @@ from messaging.models import MessageLog
 
 
 class MessageLogSerializer(ResponseSerializer):
+    case_id = serializers.UUIDField()
     client_id = serializers.UUIDField()
 
     class Meta:
         model = MessageLog
-        fields = ["id", "client_id", "channel", "auto", "status", "sent_at"]
+        fields = ["id", "case_id", "client_id", "channel", "auto", "status", "sent_at"]
 
 
 class NewMessageSerializer(CamelCaseSerializer):

@@ -8,9 +8,11 @@ from sharing.models import Share
 
 
 class ShareSerializer(ResponseSerializer):
+    case_id = serializers.UUIDField()
+
     class Meta:
         model = Share
-        fields = ["id", "kind", "grantee_email", "token", "url", "created_at", "revoked"]
+        fields = ["id", "case_id", "kind", "grantee_email", "token", "url", "created_at", "revoked"]
 
 
 class NewShareSerializer(CamelCaseSerializer):

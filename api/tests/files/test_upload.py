@@ -21,6 +21,10 @@ def test_upload_returns_the_attachment(api_client, case):
     assert response.json().items() >= expected_fields.items()
 
 
+def test_attachment_names_its_case(api_client, case):
+    assert post_attachment(api_client, case).json()["caseId"] == str(case.id)
+
+
 def test_upload_reaches_the_next_pull(api_client, case):
     cursor = api_client.get("/cases").json()["cursor"]
 

@@ -30,6 +30,10 @@ def test_sms_is_sent_with_the_previewed_text(case, post_message, list_sent_messa
     assert list_sent_messages() == [("9000000001", TEXT)]
 
 
+def test_message_names_its_case(case, post_message):
+    assert post_message(ClientFactory(case=case)).json()["caseId"] == str(case.id)
+
+
 def test_sent_status_reaches_the_next_pull(case, post_message, api_client):
     client = ClientFactory(case=case)
     cursor = api_client.get("/cases").json()["cursor"]

@@ -59,6 +59,10 @@ def sign_in(anonymous_client, mailoutbox):
     return create_client
 
 
+def test_share_names_its_case(case, share_case):
+    assert share_case().json()["caseId"] == str(case.id)
+
+
 def test_old_case_arrives_in_the_grantees_next_pull(case, grantee, grantee_client, share_case):
     CaseFactory(owner=grantee)
     cursor = grantee_client.get("/cases").json()["cursor"]
