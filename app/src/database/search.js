@@ -1,5 +1,6 @@
 import { getToday } from '../utils/dates';
 import { buildSearchDocument } from '../utils/searchDocument';
+import { removeUnfinishedConnector } from '../utils/searchQuery';
 import { NO_LIMIT, listCasesByIds } from './caseList';
 import { buildSearchExpressions } from './searchExpressions';
 
@@ -65,6 +66,9 @@ const listBestMatchIds = async (database, levels, limit) => {
 export const searchCases = async (database, { query, field = 'all', role, limit = 50 }) => {
   const { all, exact, levels } = buildSearchExpressions({ query, field, role });
   const totalCount = await countMatches(database, all);
+  // The query is tried as typed first, because the same letter can be an initial, as in "Ramesh N".
+  const shortenedQuery = removeUnfinishedConnector(query);
+  if (totalCount === 0 && shortenedQuery !== query) return searchCases(database, { query: shortenedQuery, field, role, limit });
   const hasSimilarMatches = exact !== all && (await countMatches(database, exact)) < totalCount;
   const caseIds = await listBestMatchIds(database, levels, Math.min(limit, totalCount));
   return { rows: await listCasesByIds(database, caseIds), totalCount, hasSimilarMatches };

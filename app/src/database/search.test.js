@@ -59,6 +59,8 @@ describe('all fields', () => {
     ['kazz010000122022', { cnr: 'KAZZ010000122022' }],
     ['KAZZ01-000012-2022', { cnr: 'KAZZ010000122022' }],
     ['KAZZ01-00', { cnr: 'KAZZ010000122022' }],
+    ['KAZZ01 00', { cnr: 'KAZZ010000122022' }],
+    ['KAZZ02-96', { cnr: 'KAZZ029665942009' }],
     ['KAZZ0A-966594-2009', { cnr: 'KAZZ0A9665942009' }],
     ['KAZZ91-966594-2009', { cnr: 'KAZZ919665942009' }],
     ['45/21', { fir: '0045/2021, Market PS' }],
@@ -95,6 +97,21 @@ describe('all fields', () => {
       expect(await searchIds(account, query)).toEqual(['expected']);
     }
   );
+
+  it.each(['P.C.R. N', 'P.C.R. 7 o', 'Kavitha v', 'Kavitha v/s ', 'Kavitha versu'])(
+    'keeps the match while a connector is typed: "%s"',
+    async (query) => {
+      const account = await createAccount({ expected: { caseType: 'P.C.R.', petitioner: 'Kavitha' }, other: {} });
+
+      expect(await searchIds(account, query)).toEqual(['expected']);
+    }
+  );
+
+  it('reads a last letter as an initial when a case has that initial', async () => {
+    const account = await createAccount({ expected: { petitioner: 'Ramesh N' }, other: { petitioner: 'Ramesh K' } });
+
+    expect(await searchIds(account, 'ramesh n')).toEqual(['expected']);
+  });
 
   it('distinguishes Devanagari words by their vowel signs', async () => {
     const account = await createAccount({ expected: { petitioner: 'रीता' }, other: { petitioner: 'रितु' } });
@@ -187,10 +204,13 @@ describe('results', () => {
     expect(result).toMatchObject({ rows: [{ id: 'word' }, { id: 'prefix' }], totalCount: 3 });
   });
 
-  it('keeps to the given role', async () => {
+  it.each([
+    ['owner', 'own'],
+    ['advocate', 'shared'],
+  ])('keeps to the role %s', async (role, expectedId) => {
     const account = await createAccount({ own: {}, shared: { role: 'advocate' } });
 
-    expect(await searchIds(account, 'anil', { role: 'advocate', field: 'petitioner' })).toEqual(['shared']);
+    expect(await searchIds(account, 'anil', { role, field: 'petitioner' })).toEqual([expectedId]);
   });
 
   it('no longer finds a case by text that an edit replaced', async () => {

@@ -24,6 +24,10 @@ const matchCitation = ({ caseType, caseNumber, year }) =>
 const buildCitationLevels = ({ caseType, caseNumber, year }) =>
   caseNumber ? [{ caseType, caseNumber, year }, { caseNumber, year }, { caseNumber }].map(matchCitation) : [];
 
+// Nearly every case is the user's own, so excluding the shared ones reads far less of the index.
+const restrictToRole = (expression, role) =>
+  role === 'owner' ? `(${expression}) NOT ${matchToken(TAGS.role, 'advocate')}` : matchAll(expression, matchToken(TAGS.role, role));
+
 /** Returns FTS5 expressions: `all` the matches, the `exact` ones (as typed), and `levels`, subsets of `all` from the best matches to `all` itself. */
 export const buildSearchExpressions = ({ query, field, role }) => {
   const { terms, citation } = parseQuery(query);
@@ -31,7 +35,7 @@ export const buildSearchExpressions = ({ query, field, role }) => {
     const all = matchToken(TAGS.role, role) ?? `"${TAGS.role}"*`;
     return { all, exact: all, levels: [all] };
   }
-  const restrictScope = (expression) => matchAll(field === 'all' ? expression : `${field} : ${expression}`, matchToken(TAGS.role, role));
+  const restrictScope = (expression) => restrictToRole(field === 'all' ? expression : `${field} : ${expression}`, role);
   // Word by word, "Crl.M.P. 12" would miss the type "CRLMP".
   const citedCases = citation.isWholeQuery ? matchCitation(citation) : null;
   const exact = matchAny(citedCases, matchAll(...terms.map(matchAsTyped)));
