@@ -9,10 +9,13 @@ export const commitEdit = async ({ database, sync }, edit) => {
   return result;
 };
 
-export const enqueueMutation = async (tx, mutation) => {
-  await insertMutations(tx, [mutation]);
-  await rebuildDerivedRows(tx, [mutation.caseId]);
+const enqueueMutations = async (tx, mutations) => {
+  const caseIds = mutations.map(({ caseId }) => caseId);
+  await insertMutations(tx, mutations);
+  await rebuildDerivedRows(tx, caseIds);
 };
+
+export const enqueueMutation = (tx, mutation) => enqueueMutations(tx, [mutation]);
 
 export const readOwnCase = async (tx, caseId) => {
   const courtCase = await readLocalCase(tx, caseId);
@@ -28,20 +31,24 @@ const getEditTime = async ({ sync }, tx, courtCase) => {
   return new Date(Math.max(sync.getServerTime(), ...earliestTimes)).toISOString();
 };
 
-/** Queues `mutation`, `{type, recordKey?, payload}`, for `courtCase`. `payload.updatedAt` defaults to the edit time. */
-export const enqueueEdit = async (account, tx, courtCase, mutation) => {
+const buildEdit = async (account, tx, courtCase, mutation) => {
   const updatedAt = await getEditTime(account, tx, courtCase);
-  await enqueueMutation(tx, { ...mutation, caseId: courtCase.id, payload: { updatedAt, ...mutation.payload } });
+  return { ...mutation, caseId: courtCase.id, payload: { updatedAt, ...mutation.payload } };
 };
+
+/** Queues `mutation`, `{type, recordKey?, payload}`, for `courtCase`. `payload.updatedAt` defaults to the edit time. */
+export const enqueueEdit = async (account, tx, courtCase, mutation) => enqueueMutation(tx, await buildEdit(account, tx, courtCase, mutation));
 
 /** Queues `buildMutation(courtCase)` for each of the user's own `caseIds`, all or none. It returns null when nothing changes. */
 export const editCases = (account, caseIds, buildMutation) =>
   commitEdit(account, async (tx) => {
+    const edits = [];
     for (const caseId of caseIds) {
       const courtCase = await readOwnCase(tx, caseId);
       const mutation = buildMutation(courtCase);
-      if (mutation) await enqueueEdit(account, tx, courtCase, mutation);
+      if (mutation) edits.push(await buildEdit(account, tx, courtCase, mutation));
     }
+    await enqueueMutations(tx, edits);
   });
 
 export const editCase = (account, caseId, buildMutation) => editCases(account, [caseId], buildMutation);

@@ -20,11 +20,23 @@ const rejectMutation = async (tx, mutation, { status, code, detail, fields }) =>
   await rebuildDerivedRows(tx, [mutation.caseId]);
 };
 
-const recordOutcome = async ({ database, backoff }, mutation, { value: response, reason: error }) => {
-  if (!error) await database.transaction((tx) => completeMutation(tx, mutation, response));
-  else if (!(error instanceof ApiError) || error.status === 401) throw error;
+const isFatalOutcome = ({ reason: error }) => Boolean(error) && (!(error instanceof ApiError) || error.status === 401);
+
+const recordOutcome = async (tx, backoff, mutation, { value: response, reason: error }) => {
+  if (!error) await completeMutation(tx, mutation, response);
   else if (isTemporaryFailure(error)) backoff.delayMutation(mutation.id);
-  else await database.transaction((tx) => rejectMutation(tx, mutation, error));
+  else await rejectMutation(tx, mutation, error);
+};
+
+// One transaction for the batch, because each commit makes every mounted screen query and render again.
+const recordOutcomes = async ({ database, backoff }, mutations, outcomes) => {
+  await database.transaction(async (tx) => {
+    for (const [index, outcome] of outcomes.entries()) {
+      if (!isFatalOutcome(outcome)) await recordOutcome(tx, backoff, mutations[index], outcome);
+    }
+  });
+  const fatalOutcome = outcomes.find(isFatalOutcome);
+  if (fatalOutcome) throw fatalOutcome.reason;
 };
 
 /** Sends the outbox in batches that hold at most one mutation per case, so that each case's edits arrive in order. */
@@ -34,7 +46,7 @@ export const flushOutbox = async ({ database, api, backoff }) => {
     if (mutations.length === 0) return;
 
     const outcomes = await Promise.allSettled(mutations.map((mutation) => sendMutation(api, mutation)));
-    for (const [index, mutation] of mutations.entries()) await recordOutcome({ database, backoff }, mutation, outcomes[index]);
+    await recordOutcomes({ database, backoff }, mutations, outcomes);
 
     // Without this, a dead connection would cost one timeout for every batch of a long outbox.
     const isConnectionDown = outcomes.filter(({ reason }) => reason?.isNetworkError).length === MAX_PARALLEL_REQUESTS;
