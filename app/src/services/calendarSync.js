@@ -8,6 +8,13 @@ import { joinParts } from '../utils/text';
 // Within the years that `calendar.listEvents` covers. An event that it cannot list would be created again on every run.
 const MAX_DAYS_AHEAD = 8 * 365;
 
+// By account, the JSON of the events that the last complete run left in the calendar. Most changes to a case, such as a note,
+// change no event, and need not read a thousand of them from the phone.
+const syncedEventsCache = new WeakMap();
+
+/** Makes the next run read the calendar, which the user can edit while the app is in the background. */
+export const invalidateCalendarCache = (account) => syncedEventsCache.delete(account);
+
 const buildEvent = (courtCase, today) => {
   const { nextPurpose, lastBusiness } = courtCase;
   const lines = [formatCourt(courtCase), nextPurpose && `Stage: ${nextPurpose}`, lastBusiness && `Last business: ${lastBusiness}`];
@@ -29,23 +36,33 @@ const diffEvents = (existingEvents, expectedEvents) => {
   return { eventsToSave, eventsToRemove: unmatchedEvents };
 };
 
-/** Makes the app's calendar hold one all-day event for each next date, or removes the calendar when calendar sync is off. */
-export const syncCalendar = async ({ database, device }, signal) => {
-  const { calendar } = device;
-  if (!(await calendar.hasPermission())) return;
-  if (!(await getUser(database)).calendarSync) {
-    await calendar.removeCalendar();
-    return;
-  }
-  const today = getToday();
-  const cases = await listUpcomingCases(database, { from: today, to: addDays(today, MAX_DAYS_AHEAD) });
-  const expectedEvents = cases.map((courtCase) => buildEvent(courtCase, today));
+const writeEvents = async (calendar, expectedEvents, signal) => {
   const { eventsToSave, eventsToRemove } = diffEvents(await calendar.listEvents(), expectedEvents);
   for (const event of eventsToSave) {
     if (signal.aborted) return;
     await calendar.saveEvent(event);
   }
   for (const { id } of eventsToRemove) await calendar.removeEvent(id);
+};
+
+/** Makes the app's calendar hold one all-day event for each next date, or removes the calendar when calendar sync is off. */
+export const syncCalendar = async (account, signal) => {
+  const { database, device } = account;
+  const { calendar } = device;
+  if (!(await calendar.hasPermission())) return;
+  if (!(await getUser(database)).calendarSync) {
+    invalidateCalendarCache(account);
+    await calendar.removeCalendar();
+    return;
+  }
+  const today = getToday();
+  const cases = await listUpcomingCases(database, { from: today, to: addDays(today, MAX_DAYS_AHEAD) });
+  const expectedEvents = cases.map((courtCase) => buildEvent(courtCase, today));
+  const expectedJson = JSON.stringify(expectedEvents);
+  if (expectedJson === syncedEventsCache.get(account)) return;
+  invalidateCalendarCache(account);
+  await writeEvents(calendar, expectedEvents, signal);
+  if (!signal.aborted) syncedEventsCache.set(account, expectedJson);
 };
 
 export const removeCalendar = async ({ device: { calendar } }) => {

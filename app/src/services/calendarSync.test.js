@@ -3,8 +3,9 @@ import { buildAdjournment, buildCase, buildUser } from '../../test/factories';
 import { createFakeDevice } from '../../test/fakeDevice';
 import { createFakeCalendar } from '../../test/fakeReminders';
 import { updateUser } from './account';
-import { syncCalendar } from './calendarSync';
+import { invalidateCalendarCache, syncCalendar } from './calendarSync';
 import { deleteCase } from './cases';
+import { saveNote } from './notes';
 
 const syncAndListEvents = async (account) => {
   await syncCalendar(account, new AbortController().signal);
@@ -75,4 +76,36 @@ it('writes nothing after a reinstall', async () => {
 
   expect(saveEvent).not.toHaveBeenCalled();
   expect(events).toHaveLength(1);
+});
+
+it('does not read the calendar after an edit that changes no event', async () => {
+  const account = await createAccount([buildCase()]);
+  await syncAndListEvents(account);
+  await saveNote(account, { caseId: 'case-1', hearingDate: '2027-01-11', text: 'Bring the deed' });
+  const listEvents = jest.spyOn(account.device.calendar, 'listEvents');
+
+  await syncCalendar(account, new AbortController().signal);
+
+  expect(listEvents).not.toHaveBeenCalled();
+});
+
+it('restores an event that the user deleted, once the cache is invalidated', async () => {
+  const account = await createAccount([buildCase()]);
+  await syncAndListEvents(account);
+  await account.device.calendar.removeEvent('event-1');
+
+  invalidateCalendarCache(account);
+
+  expect(await syncAndListEvents(account)).toMatchObject([{ date: '2027-01-11' }]);
+});
+
+it('writes the same events again when calendar sync is switched back on', async () => {
+  const account = await createAccount([buildCase()]);
+  await syncAndListEvents(account);
+  await updateUser(account, { calendarSync: false });
+  await syncAndListEvents(account);
+
+  await updateUser(account, { calendarSync: true });
+
+  expect(await syncAndListEvents(account)).toMatchObject([{ date: '2027-01-11' }]);
 });

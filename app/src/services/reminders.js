@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { getUser } from '../database/user';
 import { createLiveConnection } from '../sync/liveConnection';
 import { createTaskQueue } from '../utils/taskQueue';
-import { syncCalendar } from './calendarSync';
+import { invalidateCalendarCache, syncCalendar } from './calendarSync';
 import { scheduleDigests } from './digests';
 import { hideCaseBanners, receivePushes, updatePushToken } from './pushes';
 
@@ -84,6 +84,7 @@ export const startReminders = (account) => {
   const resumeUpdates = () => {
     if (isOnline) connection.connect();
     else connection.disconnect();
+    invalidateCalendarCache(account);
     runTasks(account, isOnline ? ALL_TASKS : LOCAL_TASKS);
   };
 
