@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { serializeRuns } from '../utils/taskQueue';
 import { useAccount } from './session';
 
 const INITIAL_RESULT = { data: undefined, isLoading: true, error: null };
@@ -15,21 +16,20 @@ export const useDatabaseQuery = (queryFunction, params, tables) => {
   const tablesJson = JSON.stringify(tables);
 
   useEffect(() => {
-    let latestRun = null;
-    const runQuery = async () => {
-      const run = Symbol('query run');
-      latestRun = run;
+    let isCurrent = true;
+    const runQuery = serializeRuns(async () => {
+      if (!isCurrent) return;
       try {
         const data = await queryFunction(database, JSON.parse(paramsJson));
-        if (latestRun === run) setResult({ data, isLoading: false, error: null });
+        if (isCurrent) setResult({ data, isLoading: false, error: null });
       } catch (error) {
-        if (latestRun === run) setResult(({ data }) => ({ data, isLoading: false, error }));
+        if (isCurrent) setResult(({ data }) => ({ data, isLoading: false, error }));
       }
-    };
+    });
     const unsubscribe = database.subscribe(JSON.parse(tablesJson), runQuery);
     runQuery();
     return () => {
-      latestRun = null;
+      isCurrent = false;
       unsubscribe();
     };
   }, [database, queryFunction, paramsJson, tablesJson, refetchCount]);

@@ -40,12 +40,34 @@ it('keeps the previous data while new params load', async () => {
 it('ignores an outdated result that arrives last', async () => {
   const { queryFunction, resolveQuery } = createControlledQuery();
   await renderSignedIn(<Stage queryFunction={queryFunction} caseId="case-1" />);
-  screen.rerender(<Stage queryFunction={queryFunction} caseId="case-2" />);
+  await screen.rerenderAsync(<Stage queryFunction={queryFunction} caseId="case-2" />);
 
   await resolveQuery('case-2', 'Arguments');
   await resolveQuery('case-1', 'Evidence');
 
   expect(screen.getByTestId('stage')).toHaveTextContent('Arguments');
+});
+
+it('shows a result although its table changed while the query ran', async () => {
+  const { queryFunction, resolveQuery } = createControlledQuery();
+  const firstRunOnly = jest.fn(() => new Promise(() => {})).mockImplementationOnce(queryFunction);
+  const { account } = await renderSignedIn(<Stage queryFunction={firstRunOnly} caseId="case-1" />);
+  await act(async () => storeCases(account, [buildCase()]));
+
+  await resolveQuery('case-1', 'Evidence');
+
+  expect(screen.getByTestId('stage')).toHaveTextContent('Evidence');
+});
+
+it('runs once more for all the changes made while it ran', async () => {
+  const { queryFunction, resolveQuery } = createControlledQuery();
+  const countedQuery = jest.fn(queryFunction);
+  const { account } = await renderSignedIn(<Stage queryFunction={countedQuery} caseId="case-1" />);
+  for (const stage of ['Arguments', 'Orders']) await act(async () => storeCases(account, [buildCase({ stage })]));
+
+  await resolveQuery('case-1', 'Evidence');
+
+  expect(countedQuery).toHaveBeenCalledTimes(2);
 });
 
 it('reports a failed query', async () => {

@@ -19,3 +19,9 @@ export const createTaskQueue = (runTask) => {
     waitUntilIdle: () => queueTail,
   };
 };
+
+/** Returns a function that runs `task` after its previous run has ended. The calls made during one run share the next. */
+export const serializeRuns = (task) => {
+  const queue = createTaskQueue(() => task());
+  return () => queue.enqueue(task);
+};
