@@ -1,12 +1,30 @@
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { getErrorMessage } from '../services/errorMessages';
 import { useToast } from './toast';
 
-/** A react-query mutation for something that the user asked for. A failure shows as a toast. */
-export const useAction = (mutationFn) => {
+const useErrorToast = () => {
   const showToast = useToast();
-  return useMutation({ mutationFn, onError: (error) => showToast(getErrorMessage(error), { isError: true }) });
+  return (error) => showToast(getErrorMessage(error), { isError: true });
 };
 
-/** The same for a form, which shows `error` itself, beside the text that the user typed. */
-export const useFormAction = (mutationFn) => useMutation({ mutationFn });
+/** A react-query mutation for something that the user asked for. A failure shows as a toast. */
+export const useAction = (mutationFn) => useMutation({ mutationFn, onError: useErrorToast() });
+
+/** A mutation whose `mutate` is ignored while it runs. A second tap can arrive before `isPending` has rendered the button as busy. */
+const useSubmission = (options) => {
+  const isRunningRef = useRef(false);
+  const mutation = useMutation({ ...options, onSettled: () => (isRunningRef.current = false) });
+  const mutate = (variables, callbacks) => {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    mutation.mutate(variables, callbacks);
+  };
+  return { ...mutation, mutate };
+};
+
+/** The submission of a form that shows `error` itself, beside the text that the user typed. */
+export const useFormAction = (mutationFn) => useSubmission({ mutationFn });
+
+/** The submission of a form that shows a failure as a toast, because a banner could be scrolled out of view. */
+export const useLongFormAction = (mutationFn) => useSubmission({ mutationFn, onError: useErrorToast() });

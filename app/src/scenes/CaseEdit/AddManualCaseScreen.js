@@ -12,7 +12,7 @@ import { useUnsavedChangesPrompt } from '../../components/useUnsavedChangesPromp
 import { addManualCase } from '../../services/cases';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
-import { useAction } from '../../state/useAction';
+import { useLongFormAction } from '../../state/useAction';
 import { formatCaseNumber } from '../../utils/caseText';
 import { buildCaseFormValues, NEW_MANUAL_CASE_SCHEMA, parseManualCaseValues } from './caseSchema';
 import ManualHeaderFields from './ManualHeaderFields';
@@ -25,7 +25,7 @@ const AddManualCaseScreen = ({ navigation }) => {
   const form = useForm({ defaultValues: buildCaseFormValues(NEW_MANUAL_CASE_SCHEMA, {}), resolver: yupResolver(NEW_MANUAL_CASE_SCHEMA) });
   const nextDate = useController({ control: form.control, name: 'nextDate' });
 
-  const save = useAction(async (values) => {
+  const save = useLongFormAction(async (values) => {
     const caseId = await addManualCase(account, parseManualCaseValues(values));
     showToast(`${formatCaseNumber(values)} added to your diary.`);
     return caseId;

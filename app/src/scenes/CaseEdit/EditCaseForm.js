@@ -1,6 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
@@ -10,7 +8,8 @@ import { useUnsavedChangesPrompt } from '../../components/useUnsavedChangesPromp
 import { updateCase } from '../../services/cases';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
-import { useAction } from '../../state/useAction';
+import { useLongFormAction } from '../../state/useAction';
+import { useRecordForm } from '../../state/useRecordForm';
 import { formatCaseNumber } from '../../utils/caseText';
 import { buildCaseFormValues, MANUAL_CASE_SCHEMA, OWNER_FIELDS_SCHEMA, parseManualCaseValues } from './caseSchema';
 import ManualHeaderFields from './ManualHeaderFields';
@@ -22,11 +21,11 @@ const EditCaseForm = ({ courtCase }) => {
   const showToast = useToast();
   const isManual = !courtCase.cnr;
   const schema = isManual ? MANUAL_CASE_SCHEMA : OWNER_FIELDS_SCHEMA;
-  const form = useForm({ defaultValues: buildCaseFormValues(schema, courtCase), resolver: yupResolver(schema) });
+  const form = useRecordForm(schema, { values: buildCaseFormValues(schema, courtCase) });
   const submitForm = form.handleSubmit((values) => save.mutate(isManual ? parseManualCaseValues(values) : values));
   const allowLeaving = useUnsavedChangesPrompt({ hasChanges: form.formState.isDirty, onSave: submitForm });
 
-  const save = useAction(async (fields) => {
+  const save = useLongFormAction(async (fields) => {
     await updateCase(account, { caseId: courtCase.id, ...fields });
     allowLeaving();
     navigation.goBack();

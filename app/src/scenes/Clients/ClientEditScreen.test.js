@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { storeCases } from '../../../test/account';
 import { buildCase, buildClient } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 import { getCase } from '../../database/cases';
 
 const OTHER_CASE = buildCase({ id: 'case-2', cnr: 'KAZZ010000192022', caseNumber: '19', clients: [buildClient({ notes: 'Fee due' })] });
@@ -62,4 +63,30 @@ it('reports a full disk and keeps the typed text', async () => {
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Laksh');
+});
+
+it('adds one client when Save is pressed twice', async () => {
+  const { database } = await openNewClientForm();
+  await userEvent.paste(screen.getByLabelText('Mobile'), '9000000007');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  await screen.findByText('Client saved.');
+  expect((await getCase(database, { caseId: 'case-1' })).clients).toHaveLength(1);
+});
+
+it('keeps an opt-out that another phone made while the form was open', async () => {
+  const { account } = await renderApp({ cases: [buildCase({ clients: [buildClient({ botOptIn: true })] })] });
+  await pressControl('button', /O\.S\. 448\/2022/);
+  await pressControl('tab', 'Clients');
+  await pressControl('button', /WhatsApp bot on/);
+  await userEvent.paste(await screen.findByLabelText('Notes'), 'Fee due');
+  await act(async () => storeCases(account, [buildCase({ clients: [buildClient({ botOptIn: false })] })]));
+
+  await pressButton('Save');
+
+  await screen.findByText('Client saved.');
+  expect(await getCase(account.database, { caseId: 'case-1' })).toMatchObject({ clients: [{ notes: 'Fee due', botOptIn: false }] });
 });

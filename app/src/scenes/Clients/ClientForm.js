@@ -1,6 +1,4 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
@@ -11,7 +9,8 @@ import { useUnsavedChangesPrompt } from '../../components/useUnsavedChangesPromp
 import { deleteClient, saveClient } from '../../services/clients';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
-import { useAction } from '../../state/useAction';
+import { useAction, useLongFormAction } from '../../state/useAction';
+import { useRecordForm } from '../../state/useRecordForm';
 import { formatCaseNumber } from '../../utils/caseText';
 import ClientFields from './ClientFields';
 import { buildClientFormValues, CLIENT_SCHEMA } from './clientSchema';
@@ -22,7 +21,7 @@ const ClientForm = ({ courtCase, client }) => {
   const account = useAccount();
   const requestConfirmation = useConfirm();
   const showToast = useToast();
-  const form = useForm({ defaultValues: buildClientFormValues(client), resolver: yupResolver(CLIENT_SCHEMA) });
+  const form = useRecordForm(CLIENT_SCHEMA, { defaultValues: buildClientFormValues(client), values: client && buildClientFormValues(client) });
   const submitForm = form.handleSubmit((values) => save.mutate(values));
   const allowLeaving = useUnsavedChangesPrompt({ hasChanges: form.formState.isDirty, onSave: submitForm });
 
@@ -32,7 +31,7 @@ const ClientForm = ({ courtCase, client }) => {
     showToast(message);
   };
 
-  const save = useAction(async (values) => {
+  const save = useLongFormAction(async (values) => {
     await saveClient(account, { caseId: courtCase.id, clientId: client?.id, ...values });
     leaveScreen('Client saved.');
   });
