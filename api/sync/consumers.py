@@ -1,13 +1,18 @@
+import logging
 from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
+from redis import RedisError
 
 from accounts.authentication import find_device_session
 from notifications.broadcast import get_group_name
 
+logger = logging.getLogger(__name__)
+
 SUBPROTOCOL = "bearer"
 UNAUTHORIZED_CLOSE_CODE = 4401
+TRY_AGAIN_LATER_CLOSE_CODE = 1013
 
 
 class LiveUpdateConsumer(AsyncWebsocketConsumer):
@@ -18,6 +23,13 @@ class LiveUpdateConsumer(AsyncWebsocketConsumer):
     """
 
     token = ""
+
+    async def __call__(self, *args: Any, **kwargs: Any) -> None:
+        try:
+            await super().__call__(*args, **kwargs)
+        except RedisError as error:
+            logger.warning("WebSocket was closed because the channel layer failed: %s", error)
+            await self.close(TRY_AGAIN_LATER_CLOSE_CODE)
 
     async def connect(self) -> None:
         match self.scope["subprotocols"]:

@@ -55,6 +55,14 @@ async def test_invalid_token_closes_socket():
     assert await communicator.receive_output(TIMEOUT_SECONDS) == UNAUTHORIZED_CLOSE
 
 
+async def test_socket_closes_during_redis_outage(token, redis_outage):
+    communicator = WebsocketCommunicator(application, "/live", subprotocols=["bearer", token])
+
+    await communicator.connect(TIMEOUT_SECONDS)
+
+    assert await communicator.receive_output(TIMEOUT_SECONDS) == {"type": "websocket.close", "code": 1013}
+
+
 async def test_case_write_signals_its_reader(socket, user):
     await database_sync_to_async(CaseFactory)(owner=user)
 
