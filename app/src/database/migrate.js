@@ -1,8 +1,7 @@
 import createStore from './migrations/001_createStore';
-import createSearchIndex from './migrations/002_createSearchIndex';
 
 // Append only: a migration's position is the schema version that it produces.
-const MIGRATIONS = [createStore, createSearchIndex];
+const MIGRATIONS = [createStore];
 
 export class NewerDatabaseError extends Error {
   constructor(schemaVersion) {
