@@ -1,5 +1,5 @@
 import { refreshReminders, waitForReminders } from '../services/reminders';
-import { restoreAccount } from './session';
+import { restoreAccount } from './sessionLifecycle';
 
 /** The work of one background fetch. It shares the session in the app's jotai `store`, so that an account never has two sync engines. */
 export const syncInBackground = async (store, device) => {
