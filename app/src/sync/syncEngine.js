@@ -2,6 +2,7 @@ import { fetchUser } from '../api/user';
 import { countUnsentFiles } from '../database/localFiles';
 import { countMutations } from '../database/outbox';
 import { getSyncValue, setSyncValue } from '../database/syncState';
+import { serializeRuns } from '../utils/taskQueue';
 import { createBackoff, getRetryDelayMs } from './backoff';
 import { flushOutbox } from './flushOutbox';
 import { pullChanges } from './pullChanges';
@@ -56,8 +57,6 @@ export const createSyncEngine = async ({ database, api }) => {
   const { getStatus, updateStatus, subscribe } = await createStatusStore(database);
   const clock = await createServerClock({ database, api });
   const backoff = createBackoff();
-  let lastCycle = Promise.resolve();
-  let isCycleQueued = false;
   let isStopped = false;
   let failureCount = 0;
   let retryTimer;
@@ -70,7 +69,6 @@ export const createSyncEngine = async ({ database, api }) => {
   };
 
   const runCycle = async () => {
-    isCycleQueued = false;
     clearTimeout(retryTimer);
     if (!canSync()) return;
     updateStatus({ isSyncing: true });
@@ -91,13 +89,7 @@ export const createSyncEngine = async ({ database, api }) => {
   };
 
   /** Resolves, and never rejects, when a cycle that starts after this call has ended. Calls made during a cycle share the next one. */
-  const requestSync = () => {
-    if (!isCycleQueued) {
-      isCycleQueued = true;
-      lastCycle = lastCycle.then(runCycle);
-    }
-    return lastCycle;
-  };
+  const requestSync = serializeRuns(runCycle);
 
   return {
     getStatus,

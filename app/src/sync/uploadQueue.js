@@ -1,6 +1,7 @@
 import { deleteStoredFile } from '../api/files';
 import { listUnsentDeletions } from '../database/attachments';
 import { listSendableFiles } from '../database/localFiles';
+import { serializeRuns } from '../utils/taskQueue';
 import { pruneLocalFiles } from './pruneLocalFiles';
 import { sendLocalFile } from './sendLocalFile';
 
@@ -18,8 +19,6 @@ export const createUploadQueue = (account) => {
   const { database, sync } = account;
   const listeners = new Set();
   let activeUpload = null;
-  let lastRun = Promise.resolve();
-  let isRunQueued = false;
   let isStopped = false;
   let wasSyncing = false;
 
@@ -57,22 +56,18 @@ export const createUploadQueue = (account) => {
     }
   };
 
-  const runSteps = async () => {
-    isRunQueued = false;
+  const requestRun = serializeRuns(async () => {
     for (const runStep of [pruneLocalFiles, sendDeletions, sendFiles]) {
       if (canSend()) await runStep(account).catch(reportError);
     }
-  };
+  });
 
   const handleSyncStatus = () => {
     const { isOnline, isSyncing, error } = sync.getStatus();
     const hasCycleCompleted = wasSyncing && !isSyncing && !error;
     wasSyncing = isSyncing;
     if (!isOnline) activeUpload?.controller.abort();
-    if (hasCycleCompleted && !isRunQueued) {
-      isRunQueued = true;
-      lastRun = lastRun.then(runSteps);
-    }
+    if (hasCycleCompleted) requestRun();
   };
 
   sync.subscribe(handleSyncStatus);
