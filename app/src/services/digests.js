@@ -2,6 +2,7 @@ import { listUpcomingCases } from '../database/agenda';
 import { getUser } from '../database/user';
 import { formatCaseHeadline } from '../utils/caseText';
 import { addDays, getCourtTimestamp, getToday } from '../utils/dates';
+import { isNextDate } from '../utils/effectiveNextHearing';
 import { pickFields } from '../utils/objects';
 import { formatCount } from '../utils/text';
 
@@ -29,7 +30,7 @@ const formatCaseList = (cases) => {
 
 /** Returns the digest of `date`, with the key and text of the server's copy, or null when it would be empty. */
 const buildDigest = (upcomingCases, date) => {
-  const listCases = (day) => upcomingCases.filter((courtCase) => [courtCase.effectiveNextHearing, courtCase.conflictingNextHearing].includes(day));
+  const listCases = (day) => upcomingCases.filter((courtCase) => isNextDate(courtCase, day));
   const sections = [
     { heading: 'Today', cases: listCases(date) },
     { heading: 'Tomorrow', cases: listCases(addDays(date, 1)) },

@@ -1,6 +1,6 @@
 import { formatCount, joinParts } from './text';
 
-const MASKED_NAME = 'XXXXXXX';
+export const MASKED_NAME = 'XXXXXXX';
 
 /** "O.S. 448/2022", or the CNR of a case that has no number yet. */
 export const formatCaseNumber = ({ caseType, caseNumber, year, cnr }) =>

@@ -50,6 +50,9 @@ export const formatDate = (date, template = 'ddd, D MMM YYYY') => dayjs.utc(date
 /** "14 Jun 2022" */
 export const formatShortDate = (date) => formatDate(date, 'D MMM YYYY');
 
+/** "Wed, 17 Feb", with the year when it is not that of `today`. */
+export const formatNearDate = (date, today) => (isSameYear(date, today) ? formatDate(date, 'ddd, D MMM') : formatDate(date));
+
 /** "Today, Mon 11 Jan", "Tomorrow, Tue 12 Jan" or "Thu, 14 Jan 2027" */
 export const formatRelativeDate = (date, today) => {
   if (date === today) return `Today, ${formatDate(date, 'ddd D MMM')}`;

@@ -34,6 +34,9 @@ export const getEffectiveNextHearing = (courtCase) => {
 export const getUpcomingDate = ({ effectiveNextHearing, conflictingNextHearing }, today) =>
   [effectiveNextHearing, conflictingNextHearing].find((date) => date && date >= today) ?? null;
 
+/** Whether `date` is the case's effective date, or either date of its conflict, as opposed to the day of an earlier hearing. */
+export const isNextDate = (courtCase, date) => [courtCase.effectiveNextHearing, courtCase.conflictingNextHearing].includes(date);
+
 /** Returns every day on which the case is listed in the diary. */
 export const getListedDates = ({ effectiveNextHearing, conflictingNextHearing, lastHearingDate, hearings, adjournments }) => {
   const hearingDates = hearings.map(({ date }) => date);

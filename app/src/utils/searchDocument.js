@@ -1,13 +1,13 @@
+import { MASKED_NAME } from './caseText';
 import { TAGS, tokenizeText } from './searchTokens';
 import { splitWords, stripLeadingZeros } from './searchWords';
 
-const MASKED_PARTY = 'XXXXXXX';
 const LAST_YEAR = /.*\b((?:19|20)\d\d)\b/;
 
 const tokenizeTexts = (...texts) =>
   texts
     .flat()
-    .filter((text) => text && text !== MASKED_PARTY)
+    .filter((text) => text && text !== MASKED_NAME)
     .flatMap(tokenizeText);
 
 const tokenizeCaseType = (caseType) => {

@@ -1,4 +1,6 @@
-// The limit of a variable in a DLT template. Lengths are counted in code points, as on the server.
+import { countCharacters } from './text';
+
+// The limit of a variable in a DLT template.
 const MAX_VARIABLE_LENGTH = 30;
 const ELLIPSIS = '...';
 const COURT_ABBREVIATIONS = {
@@ -12,8 +14,6 @@ const COURT_ABBREVIATIONS = {
   Senior: 'Sr.',
   Junior: 'Jr.',
 };
-
-const countCharacters = (text) => Array.from(text).length;
 
 const truncateText = (text, maxLength = MAX_VARIABLE_LENGTH) => {
   const characters = Array.from(text);

@@ -7,8 +7,9 @@ import Stack from '../../components/Stack';
 import { useToday } from '../../state/useToday';
 import { getCaseBadge } from '../../utils/caseBadge';
 import { formatCaseNumber, hasNamedParty } from '../../utils/caseText';
-import { formatNearDate } from '../NextDate/nextDateEntry';
-import { getStageOnDay, isNextDate } from './listing';
+import { formatNearDate } from '../../utils/dates';
+import { isNextDate } from '../../utils/effectiveNextHearing';
+import { getStageOnDay } from './listing';
 
 const getBadge = (courtCase, date, today) => {
   const badge = getCaseBadge(courtCase, today);

@@ -7,7 +7,7 @@ import StackHeader from '../../components/StackHeader';
 import { listCasesOnDay } from '../../database/agenda';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { formatDate } from '../../utils/dates';
-import { isNextDate } from './listing';
+import { isNextDate } from '../../utils/effectiveNextHearing';
 import MoveDaySelection from './MoveDaySelection';
 
 const MoveDayScreen = ({ route }) => {

@@ -7,9 +7,8 @@ import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useFormAction } from '../../state/useAction';
 import { useToday } from '../../state/useToday';
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatNearDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import { formatNearDate } from '../NextDate/nextDateEntry';
 import NextDatePicker from '../NextDate/NextDatePicker';
 import SundayWarning from '../NextDate/SundayWarning';
 

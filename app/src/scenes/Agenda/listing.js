@@ -1,8 +1,5 @@
 import { addDays } from '../../utils/dates';
-import { getUpcomingDate } from '../../utils/effectiveNextHearing';
-
-/** Whether `date` is the case's effective date, or either date of its conflict, as opposed to the day of an earlier hearing. */
-export const isNextDate = (courtCase, date) => [courtCase.effectiveNextHearing, courtCase.conflictingNextHearing].includes(date);
+import { getUpcomingDate, isNextDate } from '../../utils/effectiveNextHearing';
 
 /** Returns what the case is listed for on `date`, or '' when a list row does not hold that. */
 export const getStageOnDay = (courtCase, date) => {

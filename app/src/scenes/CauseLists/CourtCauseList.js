@@ -6,6 +6,7 @@ import EmptyState from '../../components/EmptyState';
 import ScreenFooter from '../../components/ScreenFooter';
 import { useSharePdf } from '../../components/useSharePdf';
 import { buildCourtCauseListPdf } from '../../services/documents/courtCauseListPdf';
+import { buildListSection } from '../../utils/listSections';
 import { formatCount } from '../../utils/text';
 import CourtCauseListRow from './CourtCauseListRow';
 
@@ -15,12 +16,7 @@ const renderRow = (row) => <CourtCauseListRow row={row} />;
 const buildItems = (rows) => {
   const ownRows = rows.filter((row) => row.match).map((row) => ({ ...row, id: `own-${row.id}` }));
   if (ownRows.length === 0) return [{ heading: formatCount(rows.length, 'case'), detail: 'None of your saved cases' }, ...rows];
-  return [
-    { heading: 'Your cases', detail: formatCount(ownRows.length, 'case') },
-    ...ownRows,
-    { heading: 'Full list', detail: formatCount(rows.length, 'case') },
-    ...rows,
-  ];
+  return [...buildListSection('Your cases', ownRows, 'case'), ...buildListSection('Full list', rows, 'case')];
 };
 
 const CourtCauseList = ({ causeList, onCheckAgain }) => {

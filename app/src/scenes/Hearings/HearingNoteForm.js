@@ -19,8 +19,8 @@ import { useAction, useFormAction } from '../../state/useAction';
 import { formatCaseNumber, formatCaseTitle } from '../../utils/caseText';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
+import { NOTE_TEXT_SCHEMA } from '../../utils/textSchemas';
 import NoteField from './NoteField';
-import { NOTE_TEXT_SCHEMA } from './noteSchema';
 import { useNoteDraft } from './useNoteDraft';
 
 const NOTE_SCHEMA = object({ noteText: NOTE_TEXT_SCHEMA });

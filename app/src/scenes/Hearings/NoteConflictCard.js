@@ -6,7 +6,7 @@ import { useConfirm } from '../../components/useConfirm';
 import { dismissNoteConflict, joinNoteVersions, mergeNoteConflict } from '../../services/notes';
 import { useAccount } from '../../state/session';
 import { useAction } from '../../state/useAction';
-import { NOTE_TEXT_SCHEMA } from './noteSchema';
+import { NOTE_TEXT_SCHEMA } from '../../utils/textSchemas';
 import TimelineCard from './TimelineCard';
 
 const DISMISSAL_DIALOG = {

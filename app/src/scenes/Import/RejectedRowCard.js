@@ -1,13 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import AppIcon from '../../components/AppIcon';
 import ListRow from '../../components/ListRow';
-import { formatCount, joinParts } from '../../utils/text';
+import { buildListSection } from '../../utils/listSections';
+import { joinParts } from '../../utils/text';
 
 /** Returns the CardList items of the section of rejected rows. */
 export const buildRejectedItems = (rejectedRows) => {
-  if (rejectedRows.length === 0) return [];
   const items = rejectedRows.map((rejectedRow, index) => ({ id: `rejected-${index}`, rejectedRow }));
-  return [{ heading: 'Rejected', detail: formatCount(rejectedRows.length, 'row') }, ...items];
+  return buildListSection('Rejected', items, 'row');
 };
 
 const RejectedRowCard = ({ rejectedRow: { sheet, row, value, reason } }) => (

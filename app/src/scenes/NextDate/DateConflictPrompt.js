@@ -7,8 +7,8 @@ import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useAction } from '../../state/useAction';
 import { useToday } from '../../state/useToday';
+import { formatNearDate } from '../../utils/dates';
 import { getLatestAdjournment } from '../../utils/effectiveNextHearing';
-import { formatNearDate } from './nextDateEntry';
 
 /** Asks the owner which date is right when the court's differs from the one that they entered. */
 const DateConflictPrompt = ({ courtCase }) => {

@@ -1,9 +1,6 @@
 import { getActiveAdjournment, getAdjournmentTarget } from '../../utils/adjournmentTarget';
-import { addDays, formatDate, isSameYear } from '../../utils/dates';
+import { addDays, formatNearDate } from '../../utils/dates';
 import { getUpcomingDate } from '../../utils/effectiveNextHearing';
-
-/** "Wed, 17 Feb", with the year when it is not that of `today`. */
-export const formatNearDate = (date, today) => (isSameYear(date, today) ? formatDate(date, 'ddd, D MMM') : formatDate(date));
 
 /** "today" or "Wed, 17 Feb" */
 export const formatDayName = (date, today) => (date === today ? 'today' : formatNearDate(date, today));

@@ -10,9 +10,7 @@ import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import StackHeader from '../../components/StackHeader';
 import { formatCaseNumber, formatCaseTitle } from '../../utils/caseText';
-import { formatCount } from '../../utils/text';
-
-const buildSection = (heading, outcomes) => (outcomes.length > 0 ? [{ heading, detail: formatCount(outcomes.length, 'case') }, ...outcomes] : []);
+import { buildListSection } from '../../utils/listSections';
 
 const DateCheckSummary = ({ outcomes }) => {
   const navigation = useNavigation();
@@ -36,7 +34,7 @@ const DateCheckSummary = ({ outcomes }) => {
   return (
     <Screen header={<StackHeader title="Checked on eCourts" />}>
       <CardList
-        items={[...buildSection('Updated', updatedOutcomes), ...buildSection('Still awaited', awaitedOutcomes)]}
+        items={[...buildListSection('Updated', updatedOutcomes, 'case'), ...buildListSection('Still awaited', awaitedOutcomes, 'case')]}
         renderRow={renderRow}
         topPadding={12}
       />

@@ -18,11 +18,9 @@ import { useSyncStatus } from '../../state/syncStatus';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { useSyncNow } from '../../state/useSyncNow';
 import { formatInstant } from '../../utils/dates';
+import { buildListSection } from '../../utils/listSections';
 import { formatCount } from '../../utils/text';
 import MutationCard from './MutationCard';
-
-const buildSection = (heading, mutations) =>
-  mutations.length > 0 ? [{ heading, detail: formatCount(mutations.length, 'change') }, ...mutations] : [];
 
 const renderRow = (mutation) => <MutationCard mutation={mutation} />;
 
@@ -45,7 +43,10 @@ const SyncScreen = () => {
     }
     const failedMutations = mutations.filter((mutation) => mutation.error);
     const pendingMutations = mutations.filter((mutation) => !mutation.error);
-    const items = [...buildSection('Couldn’t be synced', failedMutations), ...buildSection('Waiting to sync', pendingMutations)];
+    const items = [
+      ...buildListSection('Couldn’t be synced', failedMutations, 'change'),
+      ...buildListSection('Waiting to sync', pendingMutations, 'change'),
+    ];
     return <CardList items={items} renderRow={renderRow} />;
   };
 

@@ -2,7 +2,7 @@ import { listCasesOnDay } from '../../database/agenda';
 import { readLocalCases } from '../../database/cases';
 import { formatCaseNumber, formatCaseTitle, formatCourt } from '../../utils/caseText';
 import { formatDate } from '../../utils/dates';
-import { getListedDates } from '../../utils/effectiveNextHearing';
+import { getListedDates, isNextDate } from '../../utils/effectiveNextHearing';
 import { getListedPurpose } from '../../utils/listedPurpose';
 import { formatCount, joinParts } from '../../utils/text';
 import { buildOfficeTitleCell, buildStageCell, formatLastCheck, formatOptionalDate } from './caseCells';
@@ -25,8 +25,6 @@ const COLUMNS = [
   },
   { title: 'Next date', widthPercent: 11, buildCell: () => html`<div class="blank"></div>` },
 ];
-
-const isNextDate = (courtCase, date) => date === courtCase.effectiveNextHearing || date === courtCase.conflictingNextHearing;
 
 const getPreviousDate = (courtCase, date) => {
   const earlierDates = getListedDates(courtCase).filter((listedDate) => listedDate < date && !isNextDate(courtCase, listedDate));
