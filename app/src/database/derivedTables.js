@@ -8,8 +8,9 @@ const NESTED_COLLECTIONS = ['hearings', 'judgments', 'notes', 'adjournments', 'c
 const RECORD_TABLES = ['judgments', 'clients', 'attachments'];
 const CASE_NUMBER_SORT_WIDTH = 10;
 
+// Cases without an establishment come last.
 const getSortKey = ({ establishment, court, caseType, year, caseNumber }) =>
-  [establishment, court, caseType, year, caseNumber.padStart(CASE_NUMBER_SORT_WIDTH, '0')].join('\t').toLowerCase();
+  [establishment ? 0 : 1, establishment, court, caseType, year, caseNumber.padStart(CASE_NUMBER_SORT_WIDTH, '0')].join('\t').toLowerCase();
 
 const buildCaseRow = (courtCase) => ({
   header: Object.fromEntries(Object.entries(courtCase).filter(([name]) => !NESTED_COLLECTIONS.includes(name))),

@@ -30,3 +30,15 @@ export const listClientSuggestions = async (database, { name, caseId, limit = DE
   );
   return rows.map(parseRecord);
 };
+
+/** Returns the `{court, establishment}` pairs of the stored cases whose court contains `name`, the most used first. */
+export const listCourtSuggestions = async (database, { name }) => {
+  if (!name.trim()) return [];
+  return database.query(
+    `SELECT header ->> 'court' AS court, header ->> 'establishment' AS establishment FROM cases
+    WHERE establishment <> '' AND instr(lower(court), lower(?1))
+    GROUP BY court, establishment
+    ORDER BY count(*) DESC, court LIMIT ?2`,
+    [name.trim(), DEFAULT_SUGGESTION_LIMIT]
+  );
+};

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAdjournment, buildCase } from '../../../test/factories';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { countCasesByDay } from '../../database/agenda';
@@ -20,6 +20,22 @@ it('groups the day by establishment, with cases that have none last', async () =
   await screen.findByRole('heading', { name: 'Other courts' });
 
   expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual(['Civil Court, Devagiri', 'Other courts']);
+});
+
+it('groups a manual case under the establishment of a suggested court', async () => {
+  await openAgenda([buildCase({ ...OTHER_CASE, cnr: null, court: '', establishment: '' }), buildCase()]);
+  await pressControl('button', /^O\.S\. 99\/2022/);
+  await pressControl('button', 'Case menu');
+  await pressControl('menuitem', 'Edit case');
+  fireEvent.changeText(await screen.findByLabelText('Court'), 'principal');
+
+  await pressControl('button', /Civil Court, Devagiri/);
+  await pressControl('button', 'Save');
+  await screen.findByText('Case saved.');
+  await pressControl('button', 'Back');
+
+  expect(await screen.findByText('2 cases')).toBeOnTheScreen();
+  expect(screen.queryByText('Other courts')).toBeNull();
 });
 
 it('pages to the same day of the next week', async () => {

@@ -2,11 +2,10 @@ import { formatCount } from '../../utils/text';
 
 const NO_ESTABLISHMENT_HEADING = 'Other courts';
 
-/** Returns `cases` as CardList items, with a heading before each establishment. Cases without one come last. */
+/** Returns `cases` as CardList items, with a heading before each establishment. */
 export const groupByEstablishment = (cases) => {
   const casesByHeading = new Map();
-  const orderedCases = [...cases.filter(({ establishment }) => establishment), ...cases.filter(({ establishment }) => !establishment)];
-  for (const courtCase of orderedCases) {
+  for (const courtCase of cases) {
     const heading = courtCase.establishment || NO_ESTABLISHMENT_HEADING;
     casesByHeading.set(heading, [...(casesByHeading.get(heading) ?? []), courtCase]);
   }

@@ -36,8 +36,8 @@ const AddManualCaseScreen = ({ navigation }) => {
     navigation.replace('CaseDetail', { caseId });
   };
 
-  const startNextCase = (caseId, { court }) => {
-    form.reset(buildCaseFormValues(NEW_MANUAL_CASE_SCHEMA, { court }));
+  const startNextCase = (caseId, { court, establishment }) => {
+    form.reset(buildCaseFormValues(NEW_MANUAL_CASE_SCHEMA, { court, establishment }));
     scrollViewRef.current.scrollTo({ y: 0 });
   };
 

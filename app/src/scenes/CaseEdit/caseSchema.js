@@ -16,6 +16,7 @@ export const MANUAL_CASE_SCHEMA = OWNER_FIELDS_SCHEMA.shape({
     .trim()
     .matches(/^(19|20)\d\d$/, { message: 'Enter four digits.', excludeEmptyString: true }),
   court: LINE_SCHEMA.required('Enter the court or forum.'),
+  establishment: LINE_SCHEMA,
   petitioner: LINE_SCHEMA.required('Enter the petitioner’s name.'),
   respondent: LINE_SCHEMA,
 });

@@ -1,9 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
-import Stack from '../../components/Stack';
+import SuggestionList from '../../components/SuggestionList';
 import { listClientSuggestions } from '../../database/records';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { formatMobile } from '../../utils/mobile';
@@ -15,22 +13,17 @@ const ClientSuggestions = ({ control, caseId, onSelect }) => {
 
   if (mobile || clients.length === 0) return null;
   return (
-    <Stack gap={6}>
-      <AppText variant="overline" color="textMuted">
-        From your other cases
-      </AppText>
-      <RowGroup>
-        {clients.map((client) => (
-          <ListRow
-            key={client.id}
-            leading={<Avatar name={client.name} />}
-            title={client.name}
-            subtitle={formatMobile(client.mobile)}
-            onPress={() => onSelect(client)}
-          />
-        ))}
-      </RowGroup>
-    </Stack>
+    <SuggestionList>
+      {clients.map((client) => (
+        <ListRow
+          key={client.id}
+          leading={<Avatar name={client.name} />}
+          title={client.name}
+          subtitle={formatMobile(client.mobile)}
+          onPress={() => onSelect(client)}
+        />
+      ))}
+    </SuggestionList>
   );
 };
 
