@@ -2,6 +2,7 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
+import NotSyncedYet from '../../components/NotSyncedYet';
 import SkeletonRows from '../../components/SkeletonRows';
 import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { JUDGMENT_TABLES, listJudgments } from '../../database/records';
@@ -26,12 +27,13 @@ const insertMonthHeadings = (judgments) => {
 
 const FilteredJudgmentList = ({ filter }) => {
   const refreshControl = usePullToRefresh();
-  const { hasCompletedFirstPull, isSyncing } = useSyncStatus();
+  const { hasCompletedFirstPull } = useSyncStatus();
   const { limit, loadMore } = usePagedLimit(filter);
   const { data: judgments, error, refetch } = useDatabaseQuery(listJudgments, { kind: filter === 'all' ? null : filter, limit }, JUDGMENT_TABLES);
 
   if (error) return <ErrorState title="Your judgments couldn’t be read" error={error} onRetry={refetch} />;
-  if (!judgments || (judgments.length === 0 && isSyncing && !hasCompletedFirstPull)) return <SkeletonRows />;
+  if (!judgments) return <SkeletonRows />;
+  if (judgments.length === 0 && !hasCompletedFirstPull) return <NotSyncedYet />;
   if (judgments.length === 0) return <EmptyState icon={Gavel} {...EMPTY_STATES[filter]} refreshControl={refreshControl} />;
   return (
     <CardList
