@@ -14,6 +14,9 @@ cases_changed = Signal()
 # Sent after the commit. Arguments `case` and `user`: a fellow advocate who is to be told by push.
 case_shared = Signal()
 
+# Sent after the commit. Arguments `user_id`, `hearing_date` and `cases`: those with a client who was not texted.
+auto_sms_failed = Signal()
+
 # Sent before the commit, so that a receiver's writes are atomic with the change. Argument `change`: a DateChange.
 court_date_changed = Signal()
 

@@ -9,7 +9,8 @@ from django.conf import settings
 from django.db.models import Exists, OuterRef, QuerySet
 from django.utils import timezone
 
-from cases.models import Client
+from cases.models import Case, Client
+from cases.signals import auto_sms_failed, send_after_commit
 from cases.writes import CaseDeletedError, write_case
 from messaging.models import MessageLog
 from messaging.sms.content import build_sms_content
@@ -28,6 +29,16 @@ def queue_auto_sms(now: datetime) -> list[UUID]:
         with suppress(CaseDeletedError):
             message_ids += _queue_case_messages(case_id, local_now.date())
     return message_ids
+
+
+def announce_failures(owner_id: UUID, due_date: date) -> None:
+    """Announce the owner's failed messages of `due_date` together, once none of that day is still queued."""
+    messages = MessageLog.objects.filter(case__owner_id=owner_id, due_date=due_date)
+    if messages.filter(status=MessageLog.Status.QUEUED).exists():
+        return
+    failed_messages = messages.filter(status=MessageLog.Status.FAILED, client__is_deleted=False)
+    if cases := list(Case.objects.filter(id__in=failed_messages.values("case_id"))):
+        send_after_commit(auto_sms_failed, user_id=owner_id, hearing_date=due_date + timedelta(days=1), cases=cases)
 
 
 def _get_due_clients(today: date) -> QuerySet[Client]:

@@ -12,6 +12,7 @@ from accounts.emails import EmailDeliveryError, send_email
 from cases.models import Client
 from cases.writes import CaseDeletedError, write_case
 from config.dates import get_today
+from messaging.automatic import announce_failures
 from messaging.content import MessageContent, build_content
 from messaging.errors import GatewayError
 from messaging.models import MessageLog
@@ -46,7 +47,8 @@ def deliver_message(message_id: UUID) -> None:
 def fail_expired_messages() -> None:
     """End the messages that no worker claimed in time, or whose worker stopped before it stored a status."""
     expiry_time = timezone.now() - DELIVERY_TIMEOUT
-    for message in MessageLog.objects.filter(status=MessageLog.Status.QUEUED, sent_at__lt=expiry_time):
+    expired_messages = MessageLog.objects.filter(status=MessageLog.Status.QUEUED, sent_at__lt=expiry_time)
+    for message in expired_messages.select_related("case"):
         _store_status(message, MessageLog.Status.FAILED)
 
 
@@ -84,3 +86,5 @@ def _send_client_email(recipient: str, content: MessageContent, reply_to: str) -
 def _store_status(message: MessageLog, status: MessageLog.Status) -> None:
     with suppress(CaseDeletedError), write_case(message.case_id) as case:
         case.messages.filter(id=message.id).update(status=status)
+    if message.due_date:
+        announce_failures(message.case.owner_id, message.due_date)

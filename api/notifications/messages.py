@@ -48,6 +48,17 @@ def build_share_message(case: Case) -> PushMessage:
     )
 
 
+def build_sms_failure_message(hearing_date: date, cases: Sequence[Case]) -> PushMessage:
+    case_list = _format_list(sorted(map(_format_case_line, cases)))
+    return PushMessage(
+        key=f"sms-failure:{hearing_date}",
+        title=f"Automated SMS failed in {len(cases)} case{pluralize(len(cases))}",
+        body=f"Tell your clients about {format_date(hearing_date)} with Notify client.\n{case_list}",
+        case_id=cases[0].id if len(cases) == 1 else None,
+        date=hearing_date,
+    )
+
+
 def build_digest_message(today: date, today_cases: Sequence[Case], tomorrow_cases: Sequence[Case]) -> PushMessage:
     """The app schedules its own copy with the same key and text."""
     sections = [(day, cases) for day, cases in [("today", today_cases), ("tomorrow", tomorrow_cases)] if cases]

@@ -1,3 +1,4 @@
+from datetime import date
 from typing import Any
 from uuid import UUID
 
@@ -6,10 +7,10 @@ from django.dispatch import receiver
 
 from accounts.models import DeviceSession, User
 from cases.models import Case
-from cases.signals import DateChange, case_shared, cases_changed, court_date_changed
+from cases.signals import DateChange, auto_sms_failed, case_shared, cases_changed, court_date_changed
 from notifications.broadcast import broadcast_after_commit
 from notifications.date_changes import announce_date_change
-from notifications.messages import build_share_message
+from notifications.messages import build_share_message, build_sms_failure_message
 from notifications.push import send_push
 
 
@@ -21,6 +22,11 @@ def handle_court_date_changed(change: DateChange, **kwargs: Any) -> None:
 @receiver(case_shared)
 def handle_case_shared(case: Case, user: User, **kwargs: Any) -> None:
     send_push(user.id, build_share_message(case))
+
+
+@receiver(auto_sms_failed)
+def handle_auto_sms_failed(user_id: UUID, hearing_date: date, cases: list[Case], **kwargs: Any) -> None:
+    send_push(user_id, build_sms_failure_message(hearing_date, cases))
 
 
 @receiver(cases_changed)

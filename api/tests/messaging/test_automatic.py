@@ -13,6 +13,7 @@ from tests.accounts.factories import UserFactory
 from tests.cases.factories import AdjournmentFactory, CaseFactory, ClientFactory
 from tests.concurrency import call_concurrently
 from tests.messaging.factories import MessageLogFactory
+from tests.notifications.fixtures import get_titles
 
 TEXT = "Your case O.S. 448/2022 before II Addl. Senior Civil Judge is listed on Mon, 11 Jan 2027. - Adv. Meera Rao"
 
@@ -144,6 +145,30 @@ def test_failed_sms_is_not_sent_again(case, run_job, anonymous_client):
     run_job("2027-01-10T18:05+05:30")
 
     assert list(case.messages.values_list("status", flat=True)) == ["failed"]
+
+
+@pytest.mark.django_db(transaction=True)
+@pytest.mark.parametrize(("is_failing", "expected_titles"), [(True, ["Automated SMS failed in 2 cases"]), (False, [])])
+def test_failures_of_one_evening_give_one_push(
+    case, run_job, anonymous_client, sent_pushes, is_failing, expected_titles
+):
+    ClientFactory(case=case)
+    ClientFactory(case=case, mobile="9000000002")
+    ClientFactory(case=CaseFactory(owner=case.owner, next_hearing=case.next_hearing))
+    anonymous_client.put("/dev/gateways/sms", {"isFailing": is_failing})
+
+    run_job()
+    run_job("2027-01-10T18:05+05:30")
+
+    assert get_titles(sent_pushes) == expected_titles
+
+
+def test_push_of_an_expired_message_opens_its_case(queued_message, run_recovery, sent_pushes, time_machine):
+    time_machine.shift(timedelta(hours=1))
+
+    run_recovery()
+
+    assert [message.case_id for _, message in sent_pushes] == [queued_message.case_id]
 
 
 @pytest.mark.django_db(transaction=True)
