@@ -110,6 +110,11 @@ class Case(models.Model):
     def is_disposed(self) -> bool:
         return self.status == self.Status.DISPOSED
 
+    @property
+    def is_import_only(self) -> bool:
+        """Whether `last_synced_at` is the time of an import, and no check with the court has succeeded since."""
+        return self.last_synced_at is not None and not self.is_court_confirmed
+
 
 class Hearing(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)

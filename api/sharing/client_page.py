@@ -60,7 +60,7 @@ def _build_context(case: Case) -> dict[str, Any]:
         "header_fields": _build_header_fields(case),
         "hearings": _list_hearings(case),
         "advocate_name": remove_honorific(case.owner.name),
-        "last_synced_at": case.last_synced_at,
+        "last_synced_at": None if case.is_import_only else case.last_synced_at,
     }
 
 

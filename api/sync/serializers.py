@@ -61,6 +61,7 @@ class CaseSerializer(ResponseSerializer):
             "sync_state",
             "sync_error",
             "last_synced_at",
+            "is_import_only",
             *OWNER_FIELDS,
             "updated_at",
             "created_at",

@@ -38,6 +38,12 @@ def test_new_case_is_usable_at_once(api_client):
     assert (case["syncState"], case["remarks"], case["clients"]) == ("synced", "1065-9000000001-D2", [])
 
 
+def test_new_case_is_marked_as_not_checked_with_the_court(api_client):
+    post_import(api_client, build_my_cases(build_entry()))
+
+    assert api_client.get("/cases").json()["cases"][0]["isImportOnly"] is True
+
+
 def test_cnr_list_creates_pending_cases_and_reports_rejected_rows(api_client):
     response = post_import(api_client, f"{CNR}\nKAMS020004482O22".encode())
 

@@ -36,6 +36,13 @@ def test_page_starts_with_the_next_date_then_the_header(get_page):
     )
 
 
+@pytest.mark.parametrize("is_court_confirmed", [True, False])
+def test_page_claims_a_check_only_after_the_court_answered(get_page, is_court_confirmed):
+    case = CaseFactory(last_synced_at="2027-01-09T10:00Z", is_court_confirmed=is_court_confirmed)
+
+    assert ("Checked with eCourts" in get_text(get_page(case))) is is_court_confirmed
+
+
 def test_hearings_are_newest_first_with_the_purpose_they_were_listed_for(get_page):
     case = CaseFactory()
     HearingFactory(case=case, date=date(2026, 8, 21), business="Issues framed.", purpose="Evidence", judge="CJM")
