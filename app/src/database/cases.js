@@ -1,3 +1,4 @@
+import { listUnnotifiedClients } from '../utils/autoSms';
 import { isCaseFetched } from '../utils/caseFields';
 import { getEffectiveNextHearing } from '../utils/effectiveNextHearing';
 import { applyMutation, buildQueuedCase } from './applyMutation';
@@ -6,7 +7,10 @@ import { listCaseMutations } from './outbox';
 import { getServerCases } from './serverCases';
 import { getSyncValue } from './syncState';
 
-const addDerivedFields = (courtCase) => ({ ...courtCase, ...getEffectiveNextHearing(courtCase), isFetched: isCaseFetched(courtCase) });
+const addDerivedFields = (storedCase) => {
+  const courtCase = { ...storedCase, ...getEffectiveNextHearing(storedCase), isFetched: isCaseFetched(storedCase) };
+  return { ...courtCase, hasUnnotifiedClient: listUnnotifiedClients(courtCase).length > 0 };
+};
 
 /** Returns the cases as the user sees them: the server's copy of each, with its mutations applied in order. Deleted cases are left out. */
 export const readLocalCases = async (tx, caseIds) => {

@@ -12,17 +12,23 @@ export const getStaleTone = (courtCase, today) => {
   return upcomingDate && upcomingDate <= addDays(today, IMMINENT_HEARING_DAYS) ? 'warning' : 'neutral';
 };
 
+/** "Checked 3 days ago". An import is not called a check, since the file can be of any age. */
+export const describeLastCheck = ({ isImportOnly, lastSyncedAt }, today) =>
+  `${isImportOnly ? 'Imported' : 'Checked'} ${formatRecency(lastSyncedAt, today)}`;
+
 /** Returns the most urgent `{ label, tone }` that applies to the case, or null. */
 export const getCaseBadge = (courtCase, today) => {
   if (courtCase.status === 'disposed') return { label: 'Disposed', tone: courtCase.dateChanged ? 'accent' : 'neutral' };
-  if (courtCase.nextDateSource === 'conflict') return { label: 'Two dates', tone: 'accent' };
+  const hasUpcomingDate = getUpcomingDate(courtCase, today) !== null;
+  if (courtCase.nextDateSource === 'conflict' && hasUpcomingDate) return { label: 'Two dates', tone: 'accent' };
   if (courtCase.dateChanged) return { label: 'Date changed', tone: 'accent' };
+  if (courtCase.hasUnnotifiedClient && hasUpcomingDate) return { label: 'SMS failed', tone: 'accent' };
   if (!courtCase.isFetched) {
     return courtCase.syncError === 'not_found' ? { label: 'Not found', tone: 'accent' } : { label: 'Pending fetch', tone: 'warning' };
   }
-  if (courtCase.nextDateSource === 'advocate' && getUpcomingDate(courtCase, today)) return { label: 'Your date', tone: 'primary' };
+  if (courtCase.nextDateSource === 'advocate' && hasUpcomingDate) return { label: 'Your date', tone: 'primary' };
   const staleTone = getStaleTone(courtCase, today);
-  if (staleTone) return { label: `Checked ${formatRecency(courtCase.lastSyncedAt, today)}`, tone: staleTone };
+  if (staleTone) return { label: describeLastCheck(courtCase, today), tone: staleTone };
   if (courtCase.syncState === 'error') return { label: 'Check failed', tone: 'warning' };
   return null;
 };

@@ -32,3 +32,14 @@ it('never marks a manual case stale', () => {
 it('shows a conflict before a date change', () => {
   expect(getBadge({ nextDateSource: 'conflict', dateChanged: true }).label).toBe('Two dates');
 });
+
+it('does not call an import a check', () => {
+  expect(getBadge({ isImportOnly: true }).label).toBe('Imported 3 days ago');
+});
+
+it.each([
+  ['a conflict', { nextDateSource: 'conflict', conflictingNextHearing: '2027-01-09' }],
+  ['a failed SMS', { hasUnnotifiedClient: true }],
+])('drops the badge of %s once the case awaits a date', (description, fields) => {
+  expect(getBadge({ cnr: null, effectiveNextHearing: '2027-01-08', ...fields })).toBeNull();
+});

@@ -8,6 +8,7 @@ import { useToday } from '../../state/useToday';
 import { getUpcomingDate } from '../../utils/effectiveNextHearing';
 import DateConflictPrompt from '../NextDate/DateConflictPrompt';
 import EnterNextDateButton from '../NextDate/EnterNextDateButton';
+import AutoSmsFailureBanner from '../Notify/AutoSmsFailureBanner';
 import NotifyClientButton from '../Notify/NotifyClientButton';
 import { describeDateSource, describeNextDate } from './nextDateSummary';
 import UnfetchedCaseActions from './UnfetchedCaseActions';
@@ -55,6 +56,7 @@ const NextDateCard = ({ courtCase, hadBadge }) => {
           </AppText>
         )}
       </Stack>
+      <AutoSmsFailureBanner courtCase={courtCase} />
       {renderActions(courtCase, today)}
     </Surface>
   );

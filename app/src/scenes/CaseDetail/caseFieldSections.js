@@ -30,7 +30,7 @@ export const buildCaseFieldSections = (courtCase) => {
       { label: 'Establishment', value: courtCase.establishment },
       { label: 'District', value: courtCase.district },
       { label: 'State', value: courtCase.state },
-      { label: 'Last checked', value: courtCase.lastSyncedAt && formatInstant(courtCase.lastSyncedAt) },
+      { label: courtCase.isImportOnly ? 'Imported' : 'Last checked', value: courtCase.lastSyncedAt && formatInstant(courtCase.lastSyncedAt) },
     ],
     Parties: [
       ...listParties('Petitioner', [courtCase.petitioner, ...courtCase.additionalPetitioners]),

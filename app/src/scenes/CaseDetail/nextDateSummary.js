@@ -1,5 +1,5 @@
-import { getStaleTone } from '../../utils/caseBadge';
-import { formatDate, formatRecency, formatRelativeDate, formatShortDate } from '../../utils/dates';
+import { describeLastCheck, getStaleTone } from '../../utils/caseBadge';
+import { formatDate, formatRelativeDate, formatShortDate } from '../../utils/dates';
 import { getUpcomingDate } from '../../utils/effectiveNextHearing';
 import { joinParts } from '../../utils/text';
 
@@ -33,14 +33,16 @@ export const describeNextDate = (courtCase, { today, hadBadge }) => {
 
 /** Returns where the date comes from, as `{ source, lastCheck, needsAttention }`. */
 export const describeDateSource = (courtCase, today) => {
-  const { cnr, isFetched, nextDateSource, lastSyncedAt, syncState } = courtCase;
+  const { cnr, isFetched, isImportOnly, lastSyncedAt, syncState } = courtCase;
+  const nextDateSource = getUpcomingDate(courtCase, today) ? courtCase.nextDateSource : 'none';
   if (!cnr) return { source: nextDateSource === 'advocate' ? 'Your date' : '', lastCheck: 'No CNR', needsAttention: false };
   if (!isFetched) return { source: '', lastCheck: '', needsAttention: false };
 
-  const courtSource = syncState === 'error' ? 'Last check failed' : 'From eCourts';
+  const recordSource = isImportOnly ? 'Not checked yet' : 'From eCourts';
+  const courtSource = syncState === 'error' ? 'Last check failed' : recordSource;
   return {
     source: { advocate: 'Your date', conflict: 'To be confirmed' }[nextDateSource] ?? courtSource,
-    lastCheck: lastSyncedAt ? `Checked ${formatRecency(lastSyncedAt, today)}` : 'Not checked yet',
+    lastCheck: lastSyncedAt ? describeLastCheck(courtCase, today) : 'Not checked yet',
     needsAttention: syncState === 'error' || getStaleTone(courtCase, today) === 'warning',
   };
 };

@@ -1,5 +1,5 @@
 import { buildCase } from '../../../test/factories';
-import { describeNextDate } from './nextDateSummary';
+import { describeDateSource, describeNextDate } from './nextDateSummary';
 
 const describeCase = (fields) =>
   describeNextDate(buildCase({ isFetched: true, nextDateSource: 'court', ...fields }), { today: '2027-01-11', hadBadge: false });
@@ -14,4 +14,10 @@ it('names the date that the court replaced', () => {
 
 it('omits the previous date once the case was heard on it', () => {
   expect(describeCase({ effectiveNextHearing: '2027-02-01', prevNextHearing: '2027-01-11', lastHearingDate: '2027-01-11' }).note).toBe('');
+});
+
+it('does not present an imported date as checked with eCourts', () => {
+  const courtCase = buildCase({ isFetched: true, isImportOnly: true, lastSyncedAt: '2027-01-10T06:00:00Z' });
+
+  expect(describeDateSource(courtCase, '2027-01-11')).toMatchObject({ source: 'Not checked yet', lastCheck: 'Imported yesterday' });
 });

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import Sheet from '../../components/Sheet';
 import { useUser } from '../../state/session';
 import { useToday } from '../../state/useToday';
+import { listUnnotifiedClients } from '../../utils/autoSms';
 import { buildClientMessage } from '../../utils/clientMessage';
 import { getUpcomingDate } from '../../utils/effectiveNextHearing';
 import ChannelPicker from './ChannelPicker';
@@ -14,7 +15,7 @@ import RecipientPicker from './RecipientPicker';
 const MessageComposer = ({ courtCase, onEditClient, onClose }) => {
   const user = useUser();
   const today = useToday();
-  const [clientId, setClientId] = useState(courtCase.clients[0].id);
+  const [clientId, setClientId] = useState(() => (listUnnotifiedClients(courtCase)[0] ?? courtCase.clients[0]).id);
   const [selectedChannel, setSelectedChannel] = useState('sms');
 
   const client = courtCase.clients.find(({ id }) => id === clientId) ?? courtCase.clients[0];

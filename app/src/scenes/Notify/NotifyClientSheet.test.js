@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildCase, buildClient, buildUser } from '../../../test/factories';
+import { buildAdjournment, buildCase, buildClient, buildUser } from '../../../test/factories';
 import { buildCasePage } from '../../../test/fakeApi';
 import { createFakeDevice } from '../../../test/fakeDevice';
 import { pressControl, renderApp } from '../../../test/renderApp';
@@ -34,6 +34,28 @@ describe('NotifyClientSheet', () => {
     expect(listRequestBodies(fakeApi)).toMatchObject([
       { clientId: 'client-1', channel: 'sms', expectedNextHearing: '2099-01-12', expectedText: TEXT, expectedRecipient: '9000000001' },
     ]);
+  });
+
+  it('opens from a failed automated SMS, on the client who was not texted', async () => {
+    const clients = [buildClient(), buildClient({ id: 'client-2', name: 'Ravi Shetty', mobile: '9000000002' })];
+    const failedMessage = { ...MESSAGE, clientId: 'client-2', auto: true, status: 'failed', sentAt: '2099-01-11T12:30:00Z' };
+    await renderApp({ cases: [{ ...CASE, clients, messages: [failedMessage] }] });
+    await pressControl('button', /SMS failed/);
+
+    await pressControl('button', /Tell Ravi Shetty the date/);
+
+    expect(await screen.findByText('+91 90000 00002')).toBeOnTheScreen();
+  });
+
+  it('opens from the case menu while the date is in conflict', async () => {
+    const adjournment = buildAdjournment({ hearingDate: '2026-12-01', nextDate: '2099-01-20', replacedCourtDate: '2026-12-01' });
+    await renderApp({ cases: [{ ...CASE, lastHearingDate: null, adjournments: [adjournment] }] });
+    await pressControl('button', /Two dates/);
+    await pressControl('button', 'Case menu');
+
+    await pressControl('menuitem', 'Notify client');
+
+    expect(await screen.findByText(/: date to be confirmed/)).toBeOnTheScreen();
   });
 
   it('previews the new date when the server rejects the old one', async () => {

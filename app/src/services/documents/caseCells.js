@@ -1,5 +1,6 @@
 import { formatCaseTitle, hasNamedParty } from '../../utils/caseText';
 import { formatInstant, formatShortDate } from '../../utils/dates';
+import { formatCount, joinParts } from '../../utils/text';
 import { html } from './html';
 import { addCaptions } from './pageLayout';
 
@@ -17,13 +18,20 @@ export const buildOfficeTitleCell = (courtCase) =>
   );
 
 /** Gives the oldest check as well as the newest, so that one fresh case cannot make a stale list look current. */
-export const formatLastCheck = (cases) => {
+const formatCheckTimes = (cases) => {
   const instants = cases
     .map(({ lastSyncedAt }) => lastSyncedAt)
     .filter(Boolean)
     .sort();
-  if (instants.length === 0) return 'Not checked with eCourts.';
+  if (instants.length === 0) return '';
   const oldest = formatInstant(instants[0]);
   const newest = formatInstant(instants.at(-1));
   return oldest === newest ? `Last checked with eCourts on ${newest}.` : `Last checked with eCourts between ${oldest} and ${newest}.`;
+};
+
+export const formatLastCheck = (cases) => {
+  const checkTimes = formatCheckTimes(cases.filter(({ isImportOnly }) => !isImportOnly));
+  if (!checkTimes) return 'Not checked with eCourts.';
+  const importedCount = cases.filter(({ isImportOnly }) => isImportOnly).length;
+  return joinParts([checkTimes, importedCount > 0 && `${formatCount(importedCount, 'imported case')} not checked yet.`], ' ');
 };

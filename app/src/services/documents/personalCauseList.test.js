@@ -55,6 +55,17 @@ it('gives the oldest and the newest court check', async () => {
   expect(getHtmlText(html)).toContain('Last checked with eCourts between 7 Jan 2027, 3:30 pm and 11 Jan 2027, 5:10 am.');
 });
 
+it('does not count an import as a court check', async () => {
+  const causeList = await loadCauseList([
+    buildCase({ lastSyncedAt: '2027-01-10T23:40:00.000Z', isImportOnly: true }),
+    buildCase({ id: 'case-2', cnr: 'KAZZ010004492022', lastSyncedAt: '2027-01-07T10:00:00.000Z' }),
+  ]);
+
+  const { html } = buildPersonalCauseListPdf(causeList, 'Meera Rao');
+
+  expect(getHtmlText(html)).toContain('Last checked with eCourts on 7 Jan 2027, 3:30 pm. 1 imported case not checked yet.');
+});
+
 it('groups the text by court', async () => {
   const causeList = await loadCauseList([
     buildCase({ officeFileNumber: '1065' }),
