@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from accounts.models import User
+from config.serializers import CamelCaseModelSerializer, CamelCaseSerializer
 from courts.source import get_court_source
 
 
@@ -24,19 +25,17 @@ class HourMinuteField(serializers.TimeField):
     input_formats = ["%H:%M"]
 
 
-class CapabilitiesSerializer(serializers.Serializer):
-    courtSource = serializers.BooleanField()
+class CapabilitiesSerializer(CamelCaseSerializer):
+    court_source = serializers.BooleanField()
     sms = serializers.BooleanField()
     whatsapp = serializers.BooleanField()
     passkeys = serializers.BooleanField()
 
 
-class UserSerializer(serializers.ModelSerializer):
-    digestTime = HourMinuteField(source="digest_time", required=False)
-    calendarSync = serializers.BooleanField(source="calendar_sync", required=False)
-    autoSmsEnabled = serializers.BooleanField(source="auto_sms_enabled", read_only=True)
-    autoSmsRequested = serializers.SerializerMethodField("is_auto_sms_requested")
-    createdAt = serializers.DateTimeField(source="created_at", read_only=True, default_timezone=UTC)
+class UserSerializer(CamelCaseModelSerializer):
+    digest_time = HourMinuteField(required=False)
+    auto_sms_requested = serializers.SerializerMethodField("is_auto_sms_requested")
+    created_at = serializers.DateTimeField(read_only=True, default_timezone=UTC)
     capabilities = serializers.SerializerMethodField()
 
     class Meta:
@@ -45,26 +44,27 @@ class UserSerializer(serializers.ModelSerializer):
             "id",
             "email",
             "name",
-            "digestTime",
-            "calendarSync",
-            "autoSmsEnabled",
-            "autoSmsRequested",
-            "createdAt",
+            "digest_time",
+            "calendar_sync",
+            "auto_sms_enabled",
+            "auto_sms_requested",
+            "created_at",
             "capabilities",
         ]
-        read_only_fields = ["email"]
+        read_only_fields = ["email", "auto_sms_enabled"]
 
     def is_auto_sms_requested(self, user: User) -> bool:
         return user.auto_sms_requested_at is not None
 
     @extend_schema_field(CapabilitiesSerializer)
     def get_capabilities(self, user: User) -> dict[str, bool]:
-        return {
-            "courtSource": get_court_source() is not None,
+        capabilities = {
+            "court_source": get_court_source() is not None,
             "sms": bool(settings.SMS_SENDER),
             "whatsapp": bool(settings.WHATSAPP_GATEWAY),
             "passkeys": bool(settings.PASSKEY_RP_ID),
         }
+        return CapabilitiesSerializer(capabilities).data
 
     def update(self, instance: User, validated_data: dict[str, Any]) -> User:
         # Saving every column would undo a concurrent change by the operator or another device.
@@ -87,5 +87,5 @@ class SessionSerializer(serializers.Serializer):
     user = UserSerializer()
 
 
-class PushTokenSerializer(serializers.Serializer):
-    pushToken = serializers.CharField(source="push_token", max_length=4096, allow_null=True, allow_blank=True)
+class PushTokenSerializer(CamelCaseSerializer):
+    push_token = serializers.CharField(max_length=4096, allow_null=True, allow_blank=True)

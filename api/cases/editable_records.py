@@ -7,9 +7,9 @@ from uuid import UUID
 from rest_framework.exceptions import NotFound, ValidationError
 
 from cases.models import Adjournment, Client, EditableRecord
-from cases.timestamps import cap_edit_time
 from cases.writes import write_case
 from config.dates import get_today
+from config.timestamps import cap_edit_time
 
 
 def save_adjournment(case_id: UUID, hearing_date: date, next_date: date | None, **fields: Any) -> None:

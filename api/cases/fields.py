@@ -1,34 +1,13 @@
-"""Serializer fields, and the base serializers that give snake_case attributes camelCase keys."""
-
-from datetime import UTC, datetime
 from typing import Any
 
-from django.db import models
 from rest_framework import serializers
 
 from cases.mobile import parse_mobile
-from cases.timestamps import MIN_TIMESTAMP, truncate_to_milliseconds
 from config.errors import ApiError
 from courts.cnr import parse_cnr
 
 MAX_PAGE_HTML_BYTES = 2 * 1024 * 1024
 MAX_CNR_INPUT_LENGTH = 100
-
-
-class TimestampField(serializers.DateTimeField):
-    """A timestamp in the format of JavaScript's `toISOString`, which sorts correctly as text."""
-
-    def default_timezone(self) -> Any:
-        return UTC
-
-    def to_internal_value(self, value: Any) -> datetime:
-        timestamp = truncate_to_milliseconds(super().to_internal_value(value))
-        if timestamp < MIN_TIMESTAMP:
-            raise serializers.ValidationError(f"Enter a time in or after {MIN_TIMESTAMP.year}.")
-        return timestamp
-
-    def to_representation(self, value: datetime) -> str:
-        return value.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
 class CnrField(serializers.CharField):
@@ -59,35 +38,3 @@ class PageHtmlField(serializers.CharField):
         if len(page_html.encode(errors="replace")) > MAX_PAGE_HTML_BYTES:
             raise ApiError(413, "page_too_large", "This eCourts page is larger than 2 MB.")
         return page_html
-
-
-class CamelCaseSerializer(serializers.Serializer):
-    """Fields are declared, and `validated_data` is keyed, in snake_case."""
-
-    def get_fields(self) -> dict[str, serializers.Field]:
-        fields = {}
-        for name, field in super().get_fields().items():
-            first_word, *other_words = name.split("_")
-            if other_words:
-                field.source = field.source or name
-            fields[first_word + "".join(map(str.capitalize, other_words))] = field
-        return fields
-
-
-class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer):
-    serializer_field_mapping = {
-        **serializers.ModelSerializer.serializer_field_mapping,
-        models.DateTimeField: TimestampField,
-    }
-
-
-class ResponseSerializer(CamelCaseModelSerializer):
-    """Every field is read-only, which makes the OpenAPI schema mark it as always present."""
-
-    def get_fields(self) -> dict[str, serializers.Field]:
-        fields = super().get_fields()
-        for field in fields.values():
-            field.read_only = True
-            # Input limits do not hold for the court's text, so they must not appear in the schema.
-            field.validators = []
-        return fields

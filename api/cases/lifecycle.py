@@ -9,9 +9,9 @@ from django.db import IntegrityError, transaction
 from accounts.models import User
 from cases.fetching import FetchResult, fetch_initial_record, store_fetch_result
 from cases.models import OWNER_FIELDS, Case, CaseAccess
-from cases.timestamps import cap_edit_time
 from cases.writes import insert_cases, write_case
 from config.errors import ApiError
+from config.timestamps import cap_edit_time
 
 
 class DuplicateCnrError(ApiError):

@@ -12,9 +12,9 @@ from cases.effective_date import find_latest_adjournment
 from cases.merge_fields import is_header_changed, is_record_outdated, merge_header, merge_hearings, merge_judgments
 from cases.models import Case
 from cases.signals import DateChange, court_date_changed
-from cases.timestamps import get_server_time
 from cases.writes import get_reader_ids, write_case
 from config.dates import get_today
+from config.timestamps import get_server_time
 from courts.records import CourtRecord
 
 

@@ -8,7 +8,7 @@ from django.db import models
 from django.utils import timezone
 
 from accounts.models import User
-from cases.timestamps import MIN_TIMESTAMP
+from config.timestamps import MIN_TIMESTAMP
 
 MAX_LINE_LENGTH = 500
 MAX_TEXT_LENGTH = 5000

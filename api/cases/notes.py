@@ -6,8 +6,8 @@ from datetime import date, datetime
 from uuid import UUID
 
 from cases.models import HearingNote
-from cases.timestamps import ONE_MILLISECOND, cap_edit_time
 from cases.writes import write_case
+from config.timestamps import ONE_MILLISECOND, cap_edit_time
 
 MAX_EDIT_DIGESTS = 100
 

@@ -2,16 +2,10 @@ from typing import Any
 
 from rest_framework import serializers
 
-from cases.fields import (
-    CamelCaseModelSerializer,
-    CamelCaseSerializer,
-    CnrField,
-    MobileField,
-    PageHtmlField,
-    TimestampField,
-)
+from cases.fields import CnrField, MobileField, PageHtmlField
 from cases.models import HEADER_FIELDS, MAX_TEXT_LENGTH, OWNER_FIELDS, Adjournment, Case, Client
-from cases.timestamps import get_server_time
+from config.serializers import CamelCaseModelSerializer, CamelCaseSerializer, TimestampField
+from config.timestamps import get_server_time
 
 MANUAL_HEADER_FIELDS = (*HEADER_FIELDS, "status", "stage")
 IDENTIFYING_FIELDS = ("cnr", "case_number", "petitioner", "respondent", "label")

@@ -2,9 +2,9 @@
 
 from rest_framework import serializers
 
-from cases.fields import ResponseSerializer
 from cases.merge_fields import DESCRIPTIVE_FIELDS, PROGRESS_FIELDS
 from cases.models import Adjournment, Case, Client, Hearing, HearingNote, Judgment
+from config.serializers import ResponseSerializer
 from courts.records import CourtHearing
 
 COURT_FIELDS = ("cnr", *DESCRIPTIVE_FIELDS, *PROGRESS_FIELDS)

@@ -2,7 +2,8 @@ from typing import get_args
 
 from rest_framework import serializers
 
-from cases.fields import CamelCaseSerializer, PageHtmlField
+from cases.fields import PageHtmlField
+from config.serializers import CamelCaseSerializer
 from courts.records import CauseListKind
 
 

@@ -7,14 +7,15 @@ from rest_framework.response import Response
 
 from accounts.models import User
 from accounts.serializers import UserSerializer
+from config.serializers import CamelCaseSerializer
 from config.validation import validate_data
 from config.views import PublicView
 from dev.jobs import JOBS
 from dev.models import RecordedMessage
 
 
-class UserFlagsSerializer(serializers.Serializer):
-    autoSmsEnabled = serializers.BooleanField()
+class UserFlagsSerializer(CamelCaseSerializer):
+    auto_sms_enabled = serializers.BooleanField()
 
 
 class JobSerializer(serializers.Serializer):
@@ -38,7 +39,7 @@ class MessageListView(DevView):
 class UserFlagsView(DevView):
     def put(self, request: Request, email: str) -> Response:
         user = get_object_or_404(User, email=email)
-        user.auto_sms_enabled = validate_data(UserFlagsSerializer, request.data)["autoSmsEnabled"]
+        user.auto_sms_enabled = validate_data(UserFlagsSerializer, request.data)["auto_sms_enabled"]
         user.save(update_fields=["auto_sms_enabled"])
         return Response(UserSerializer(user).data)
 

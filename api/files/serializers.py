@@ -1,7 +1,7 @@
 from django.core.files import File
 from rest_framework import serializers
 
-from cases.fields import ResponseSerializer
+from config.serializers import ResponseSerializer
 from files.models import Attachment
 from files.storage import check_file_size
 

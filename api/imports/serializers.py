@@ -2,9 +2,9 @@ from django.core.files import File
 from django.utils.text import Truncator
 from rest_framework import serializers
 
-from cases.fields import CamelCaseSerializer
 from cases.models import Case
 from cases.presentation import format_advocate_title, format_case_number
+from config.serializers import CamelCaseSerializer
 from imports.errors import ImportFileError
 from imports.importing import Comparison
 from imports.rows import RejectedRow

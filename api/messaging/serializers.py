@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from cases.fields import CamelCaseSerializer, ResponseSerializer
+from config.serializers import CamelCaseSerializer, ResponseSerializer
 from messaging.models import MessageLog
 
 

@@ -1,7 +1,7 @@
 from django.db.models import BigIntegerField
 from rest_framework import serializers
 
-from cases.fields import ResponseSerializer
+from config.serializers import ResponseSerializer
 from notifications.models import Notification
 
 MAX_PAGE_SIZE = 100

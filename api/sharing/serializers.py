@@ -3,7 +3,7 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.serializers import EmailAddressField
-from cases.fields import CamelCaseSerializer, ResponseSerializer
+from config.serializers import CamelCaseSerializer, ResponseSerializer
 from sharing.models import Share
 
 

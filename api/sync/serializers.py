@@ -3,7 +3,6 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
-from cases.fields import CamelCaseSerializer, ResponseSerializer, TimestampField
 from cases.models import OWNER_FIELDS, Case, CaseAccess
 from cases.serializers import (
     COURT_FIELDS,
@@ -13,6 +12,7 @@ from cases.serializers import (
     HearingSerializer,
     JudgmentSerializer,
 )
+from config.serializers import CamelCaseSerializer, ResponseSerializer, TimestampField
 from files.serializers import AttachmentSerializer
 from messaging.serializers import MessageLogSerializer
 from sharing.serializers import ShareSerializer

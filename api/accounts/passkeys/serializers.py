@@ -7,6 +7,8 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 from webauthn.helpers import base64url_to_bytes, bytes_to_base64url, structs
 
+from config.serializers import CamelCaseSerializer
+
 
 @extend_schema_field(str)
 class Base64UrlField(serializers.Field):
@@ -20,14 +22,17 @@ class Base64UrlField(serializers.Field):
             self.fail("invalid")
 
 
-class AttestationSerializer(serializers.Serializer):
+class AuthenticatorResponseSerializer(CamelCaseSerializer):
+    # WebAuthn capitalizes the whole abbreviation, which the conversion from snake_case would not.
     clientDataJSON = Base64UrlField(source="client_data_json")
-    attestationObject = Base64UrlField(source="attestation_object")
 
 
-class AssertionSerializer(serializers.Serializer):
-    clientDataJSON = Base64UrlField(source="client_data_json")
-    authenticatorData = Base64UrlField(source="authenticator_data")
+class AttestationSerializer(AuthenticatorResponseSerializer):
+    attestation_object = Base64UrlField()
+
+
+class AssertionSerializer(AuthenticatorResponseSerializer):
+    authenticator_data = Base64UrlField()
     signature = Base64UrlField()
 
 
@@ -58,8 +63,8 @@ class PasskeyVerificationSerializer(serializers.Serializer):
     credential = AuthenticationCredentialSerializer()
 
 
-class PasskeySerializer(serializers.Serializer):
+class PasskeySerializer(CamelCaseSerializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
-    createdAt = serializers.DateTimeField(source="created_at", default_timezone=UTC)
-    lastUsedAt = serializers.DateTimeField(source="last_used_at", default_timezone=UTC, allow_null=True)
+    created_at = serializers.DateTimeField(default_timezone=UTC)
+    last_used_at = serializers.DateTimeField(default_timezone=UTC, allow_null=True)

@@ -1,46 +1,41 @@
 import datetime
 
 from django.db import transaction
-from drf_spectacular.utils import extend_schema
-from rest_framework import serializers, status
+from rest_framework import serializers
 from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
-from rest_framework.views import APIView
 
+from config.serializers import CamelCaseSerializer
+from config.validation import validate_data
 from dev.ecourts import store
 from dev.ecourts.models import FakeCourtRecord
+from dev.views import DevView
 
 
-class CourtRecordChangeSerializer(serializers.Serializer):
+class CourtRecordChangeSerializer(CamelCaseSerializer):
     record = serializers.DictField(required=False)
     business = serializers.DictField(child=serializers.CharField(allow_blank=True), required=False)
-    nextHearing = serializers.DateField(required=False, allow_null=True)
+    next_hearing = serializers.DateField(required=False, allow_null=True)
     failure = serializers.ChoiceField(FakeCourtRecord.Failure.choices, required=False, allow_null=True)
 
     def validate_business(self, business: dict[str, str]) -> dict[datetime.date, str]:
         return {serializers.DateField().to_internal_value(date): text for date, text in business.items()}
 
 
-@extend_schema(exclude=True)
-class CourtRecordView(APIView):
-    authentication_classes = ()
-    permission_classes = ()
-
+class CourtRecordView(DevView):
     @transaction.atomic
     def put(self, request: Request, cnr: str) -> Response:
-        serializer = CourtRecordChangeSerializer(data=request.data)
-        serializer.is_valid(raise_exception=True)
-        change = serializer.validated_data
+        change = validate_data(CourtRecordChangeSerializer, request.data)
         if "record" in change:
             store.store_record({**change["record"], "cino": cnr})
         if "business" in change:
             store.store_business(cnr, change["business"])
         if "failure" in change:
             store.set_failure(cnr, change["failure"])
-        if "nextHearing" in change:
+        if "next_hearing" in change:
             try:
-                store.set_next_hearing(cnr, change["nextHearing"])
+                store.set_next_hearing(cnr, change["next_hearing"])
             except FakeCourtRecord.DoesNotExist as error:
                 raise NotFound(f"No record is stored for cnr={cnr}.") from error
-        return Response(status=status.HTTP_204_NO_CONTENT)
+        return Response(status=204)

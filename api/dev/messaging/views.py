@@ -4,6 +4,7 @@ from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from config.serializers import CamelCaseSerializer
 from config.validation import validate_data
 from dev.messaging.fakes import set_gateway_failure
 from dev.messaging.payloads import build_text_message, build_webhook_body
@@ -18,8 +19,8 @@ class InboundMessageSerializer(serializers.Serializer):
         return {"from": serializers.CharField(), "text": serializers.CharField(allow_blank=True)}
 
 
-class GatewayFailureSerializer(serializers.Serializer):
-    isFailing = serializers.BooleanField()
+class GatewayFailureSerializer(CamelCaseSerializer):
+    is_failing = serializers.BooleanField()
 
 
 class InboundMessageView(DevView):
@@ -34,5 +35,5 @@ class InboundMessageView(DevView):
 
 class GatewayFailureView(DevView):
     def put(self, request: Request, channel: str) -> Response:
-        set_gateway_failure(channel, validate_data(GatewayFailureSerializer, request.data)["isFailing"])
+        set_gateway_failure(channel, validate_data(GatewayFailureSerializer, request.data)["is_failing"])
         return Response(status=204)

@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from config.dates import get_today
+from config.serializers import CamelCaseSerializer
 from config.validation import validate_data
 from dev.ecourts.directory import COURT_PREFIXES, ESTABLISHMENTS
 from dev.ecourts.order_pdf import build_order_pdf
@@ -16,16 +17,16 @@ from dev.portal.source_switch import is_source_enabled, set_source_enabled
 from dev.views import DevView
 
 
-class CourtSourceSerializer(serializers.Serializer):
-    isEnabled = serializers.BooleanField()
+class CourtSourceSerializer(CamelCaseSerializer):
+    is_enabled = serializers.BooleanField()
 
 
 class CourtSourceView(DevView):
     def get(self, request: Request) -> Response:
-        return Response({"isEnabled": is_source_enabled()})
+        return Response(CourtSourceSerializer({"is_enabled": is_source_enabled()}).data)
 
     def put(self, request: Request) -> Response:
-        set_source_enabled(validate_data(CourtSourceSerializer, request.data)["isEnabled"])
+        set_source_enabled(validate_data(CourtSourceSerializer, request.data)["is_enabled"])
         return self.get(request)
 
 

@@ -15,8 +15,8 @@ from cases.lifecycle import create_case
 from cases.merge import RecordOrigin, merge_court_record
 from cases.models import Adjournment, Case, Client
 from cases.notes import NoteEdit, save_note
-from cases.timestamps import get_server_time
 from cases.writes import insert_cases, write_case
+from config.timestamps import get_server_time
 from courts.records import CourtRecord
 from dev.seed.attachments import seed_attachments
 from dev.seed.court_records import get_court_day, is_for_respondent, publish_court_record

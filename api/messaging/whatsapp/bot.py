@@ -3,9 +3,9 @@ import re
 from contextlib import suppress
 
 from cases.models import Client
-from cases.timestamps import get_server_time
 from cases.writes import CaseDeletedError, write_case
 from config.dates import get_today
+from config.timestamps import get_server_time
 from messaging.errors import GatewayError
 from messaging.models import MessageLog
 from messaging.whatsapp.gateway import Contact, get_whatsapp_gateway

@@ -4,8 +4,8 @@ import factory
 
 from cases.access import grant_access
 from cases.models import Adjournment, Case, Client, Hearing, HearingNote, Judgment
-from cases.timestamps import get_server_time
 from cases.writes import insert_cases, write_case
+from config.timestamps import get_server_time
 from tests.accounts.factories import UserFactory
 
 
