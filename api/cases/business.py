@@ -13,7 +13,7 @@ from django.utils import timezone
 from cases.models import Case, Hearing
 from cases.writes import CaseDeletedError, write_case
 from config.dates import get_today
-from courts.errors import CaseNotFoundError, CourtError, QuotaExceededError
+from courts.errors import CourtError, QuotaExceededError
 from courts.source import CourtSource, Priority, get_court_source
 
 logger = logging.getLogger(__name__)
@@ -83,8 +83,6 @@ def _fetch_until_failure(source: CourtSource, hearings: list[Hearing]) -> dict[H
         try:
             if key not in responses:
                 responses[key] = source.fetch_business(*key, priority=Priority.BACKGROUND)
-        except CaseNotFoundError:
-            responses[key] = ""
         except QuotaExceededError:
             break
         except CourtError as error:

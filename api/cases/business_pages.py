@@ -5,8 +5,8 @@ from datetime import date
 from django.http import Http404
 
 from cases.business import store_business
-from cases.fetching import translate_page_errors
 from cases.models import Case
+from cases.source_errors import SourceFailedError, translate_page_errors
 from config.errors import ApiError
 from courts.errors import PortalRefusalError
 from courts.portal.business_page import parse_business_page
@@ -19,7 +19,7 @@ def store_business_page(case: Case, hearing_date: date, page_html: str) -> None:
         with translate_page_errors():
             business = parse_business_page(page_html, case.cnr)
     except PortalRefusalError as error:
-        raise ApiError(502, "source_unavailable", "eCourts stopped answering.") from error
+        raise SourceFailedError("eCourts stopped answering.") from error
     if business.date not in (None, hearing_date):
         raise ApiError(422, "date_mismatch", "This eCourts page is for a different hearing.")
     store_business(case.id, {hearing_date: business.text})

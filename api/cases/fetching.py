@@ -1,7 +1,6 @@
 """Court records that a user requests: from a portal page that the phone supplies, or from the court source."""
 
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
+from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -12,11 +11,12 @@ from redis import RedisError
 from accounts.models import User
 from cases.merge import RecordOrigin, merge_court_record
 from cases.models import Case
+from cases.source_errors import SourceFailedError, SourceNotConfiguredError, translate_page_errors
 from cases.tasks import fetch_case_business
 from cases.writes import update_sync_state
 from config.errors import ApiError
 from config.queue import enqueue_after_commit
-from courts.errors import CaseNotFoundError, CnrMismatchError, ParseError, PortalRefusalError, SourceUnavailableError
+from courts.errors import CaseNotFoundError, SourceUnavailableError
 from courts.portal.case_page import parse_case_page
 from courts.records import CourtRecord
 from courts.source import Priority, get_court_source
@@ -38,9 +38,9 @@ class FetchResult:
 def preview_case(user: User, cnr: str, page_html: str | None) -> CourtRecord:
     result = _reject_unknown_cnr(_fetch_record(user, cnr, page_html))
     if result.error:
-        raise ApiError(502, "source_unavailable", "eCourts is not responding. Try again in a while.")
+        raise SourceFailedError
     if result.record is None:
-        raise ApiError(502, "source_not_configured", "This server cannot reach eCourts. Use Check on eCourts.")
+        raise SourceNotConfiguredError("Use Check on eCourts.")
     if result.origin is RecordOrigin.COURT_SOURCE:
         with suppress(RedisError):
             cache.set(_build_preview_key(user, cnr), result.record, PREVIEW_TIMEOUT_SECONDS)
@@ -76,20 +76,6 @@ def count_on_demand_fetch(user: User) -> None:
     if not is_first_fetch and cache.incr(key) > MAX_FETCHES_PER_HOUR:
         detail = f"You can check eCourts {MAX_FETCHES_PER_HOUR} times an hour. Try again later."
         raise ApiError(429, "too_many_fetches", detail)
-
-
-@contextmanager
-def translate_page_errors() -> Iterator[None]:
-    """Raise 422 when a portal parser rejects a supplied page."""
-    try:
-        yield
-    except PortalRefusalError:
-        # The portal's own error page is a source failure, unlike any other ParseError.
-        raise
-    except CnrMismatchError as error:
-        raise ApiError(422, "cnr_mismatch", "This eCourts page is for a different CNR.") from error
-    except ParseError as error:
-        raise ApiError(422, "page_not_recognized", "Peshi could not read this eCourts page.") from error
 
 
 def _fetch_record(user: User, cnr: str, page_html: str | None) -> FetchResult:

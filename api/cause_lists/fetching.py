@@ -8,8 +8,8 @@ from django.core.cache import cache
 from redis import RedisError
 
 from accounts.models import User
-from cases.fetching import count_on_demand_fetch, translate_page_errors
-from config.errors import ApiError
+from cases.fetching import count_on_demand_fetch
+from cases.source_errors import SourceFailedError, SourceNotConfiguredError, translate_page_errors
 from courts.errors import PortalRefusalError, SourceUnavailableError
 from courts.portal.cause_list_page import parse_cause_list_page
 from courts.records import CauseList, CauseListKind, Court, CourtComplex, DirectoryEntry
@@ -62,14 +62,14 @@ def parse_supplied_cause_list(page_html: str) -> CauseList:
         with translate_page_errors():
             return parse_cause_list_page(page_html)
     except PortalRefusalError as error:
-        raise _build_unavailable_error() from error
+        raise SourceFailedError from error
 
 
 def _fetch_cached(user: User, key: str, timeout_seconds: int, fetch_result: Callable[[CourtSource], Result]) -> Result:
     """Only a cache miss counts against the hourly limit of `user`."""
     source = get_court_source()
     if source is None:
-        raise ApiError(502, "source_not_configured", "This server cannot reach eCourts. Open the list on eCourts.")
+        raise SourceNotConfiguredError("Open the list on eCourts.")
     try:
         # An empty directory counts as a miss, so that one bad response cannot hide a district until the timeout.
         if cached_result := cache.get(key):
@@ -78,9 +78,5 @@ def _fetch_cached(user: User, key: str, timeout_seconds: int, fetch_result: Call
         result = fetch_result(source)
         cache.set(key, result, timeout_seconds)
     except (SourceUnavailableError, RedisError) as error:
-        raise _build_unavailable_error() from error
+        raise SourceFailedError from error
     return result
-
-
-def _build_unavailable_error() -> ApiError:
-    return ApiError(502, "source_unavailable", "eCourts is not responding. Try again in a while.")

@@ -10,12 +10,14 @@ from redis import RedisError
 from accounts.models import User
 from cases.fetching import count_on_demand_fetch
 from cases.models import Judgment
+from cases.source_errors import SourceFailedError, SourceNotConfiguredError
 from cases.writes import write_case
 from config.errors import ApiError
+from config.uploads import check_file_size
 from courts.errors import CourtError, OrderNotUploadedError, ParseError
 from courts.orders import extract_pdf
 from courts.source import Priority, get_court_source
-from files.storage import check_file_size, is_file_stored, release_files, retain_files, stage_file
+from files.storage import is_file_stored, release_files, retain_files, stage_file
 
 SIGNATURE_SEARCH_BYTES = 64 * 1024
 
@@ -49,14 +51,14 @@ def remove_judgment_pdf(judgment: Judgment) -> None:
 def _fetch_from_source(user: User, judgment: Judgment) -> bytes:
     source = get_court_source()
     if source is None:
-        raise ApiError(502, "source_not_configured", "This server cannot reach eCourts. Get the PDF on eCourts.")
+        raise SourceNotConfiguredError("Get the PDF on eCourts.")
     try:
         count_on_demand_fetch(user)
         return source.fetch_order_pdf(str(judgment.case.cnr), judgment.source_ref, priority=Priority.ON_DEMAND)
     except OrderNotUploadedError as error:
         raise ApiError(404, "order_not_uploaded", "Not uploaded by the court yet") from error
     except (CourtError, RedisError) as error:
-        raise ApiError(502, "source_unavailable", "eCourts is not responding. Try again in a while.") from error
+        raise SourceFailedError from error
 
 
 def _store_pdf(judgment: Judgment, pdf: File) -> None:

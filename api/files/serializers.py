@@ -1,9 +1,8 @@
-from django.core.files import File
 from rest_framework import serializers
 
 from config.serializers import ResponseSerializer
+from config.uploads import UploadField
 from files.models import Attachment
-from files.storage import check_file_size
 
 
 class AttachmentSerializer(ResponseSerializer):
@@ -27,11 +26,7 @@ class AttachmentSerializer(ResponseSerializer):
 
 
 class FileUploadSerializer(serializers.Serializer):
-    file = serializers.FileField(error_messages={"empty": "This file is empty."})
-
-    def validate_file(self, file: File) -> File:
-        check_file_size(file.size)
-        return file
+    file = UploadField()
 
 
 class AttachmentUploadSerializer(FileUploadSerializer):

@@ -13,20 +13,12 @@ from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
 
-from config.errors import ApiError
 from files.models import PendingDeletion
 
 logger = logging.getLogger(__name__)
 
-MAX_FILE_MEGABYTES = 25
-MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 # Longer than any request, so that the periodic task cannot delete a file that is about to be retained.
 STAGING_TIMEOUT = timedelta(hours=1)
-
-
-def check_file_size(size_bytes: int) -> None:
-    if size_bytes > MAX_FILE_BYTES:
-        raise ApiError(413, "file_too_large", f"This file is larger than {MAX_FILE_MEGABYTES} MB.")
 
 
 def is_file_stored(key: str | None) -> bool:

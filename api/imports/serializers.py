@@ -1,27 +1,20 @@
-from django.core.files import File
 from django.utils.text import Truncator
 from rest_framework import serializers
 
 from cases.models import Case
 from cases.presentation import format_advocate_title, format_case_number
 from config.serializers import CamelCaseSerializer
-from imports.errors import ImportFileError
+from config.uploads import UploadField
 from imports.importing import Comparison
 from imports.rows import RejectedRow
 
-MAX_FILE_MEGABYTES = 25
 MAX_VALUE_LENGTH = 80
 
 
 class ImportSerializer(CamelCaseSerializer):
-    file = serializers.FileField(error_messages={"empty": "This file is empty."})
+    file = UploadField()
     dry_run = serializers.BooleanField(default=False, help_text="Return the counts and change nothing.")
     use_file_dates = serializers.BooleanField(default=False, help_text="Apply the file's side of `dateConflicts`.")
-
-    def validate_file(self, file: File) -> File:
-        if file.size > MAX_FILE_MEGABYTES * 1024 * 1024:
-            raise ImportFileError(413, "file_too_large", f"This file is larger than {MAX_FILE_MEGABYTES} MB.")
-        return file
 
 
 class DateConflictSerializer(CamelCaseSerializer):
