@@ -1,4 +1,7 @@
-"""The base serializers, which give snake_case attributes camelCase keys."""
+"""Base serializers with camelCase keys. Fields are declared, and `validated_data` is keyed, in snake_case.
+
+They have no docstrings, which the OpenAPI file would repeat as the description of every subclass.
+"""
 
 from datetime import UTC, datetime
 from typing import Any
@@ -26,8 +29,6 @@ class TimestampField(serializers.DateTimeField):
 
 
 class CamelCaseSerializer(serializers.Serializer):
-    """Fields are declared, and `validated_data` is keyed, in snake_case."""
-
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = {}
         for name, field in super().get_fields().items():
@@ -46,11 +47,10 @@ class CamelCaseModelSerializer(CamelCaseSerializer, serializers.ModelSerializer)
 
 
 class ResponseSerializer(CamelCaseModelSerializer):
-    """Every field is read-only, which makes the OpenAPI schema mark it as always present."""
-
     def get_fields(self) -> dict[str, serializers.Field]:
         fields = super().get_fields()
         for field in fields.values():
+            # The OpenAPI schema marks a read-only field as always present.
             field.read_only = True
             # Input limits do not hold for the court's text, so they must not appear in the schema.
             field.validators = []
