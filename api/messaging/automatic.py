@@ -36,9 +36,15 @@ def announce_failures(owner_id: UUID, due_date: date) -> None:
     messages = MessageLog.objects.filter(case__owner_id=owner_id, due_date=due_date)
     if messages.filter(status=MessageLog.Status.QUEUED).exists():
         return
-    failed_messages = messages.filter(status=MessageLog.Status.FAILED, client__is_deleted=False)
-    if cases := list(Case.objects.filter(id__in=failed_messages.values("case_id"))):
-        send_after_commit(auto_sms_failed, user_id=owner_id, hearing_date=due_date + timedelta(days=1), cases=cases)
+    hearing_date = due_date + timedelta(days=1)
+    failed_messages = messages.filter(
+        status=MessageLog.Status.FAILED, client__is_deleted=False, case__effective_next_hearing=hearing_date
+    )
+    # Without joins in the outer query, PostgreSQL rechecks the flag after it waits for a concurrent claim.
+    unannounced_messages = MessageLog.objects.filter(id__in=failed_messages, is_failure_announced=False)
+    if unannounced_messages.update(is_failure_announced=True):
+        cases = list(Case.objects.filter(id__in=failed_messages.values("case_id")))
+        send_after_commit(auto_sms_failed, user_id=owner_id, hearing_date=hearing_date, cases=cases)
 
 
 def _get_due_clients(today: date) -> QuerySet[Client]:

@@ -31,6 +31,7 @@ class MessageLog(models.Model):
     content = models.JSONField(default=dict)
     # Committed before the gateway is called, so that no message is sent twice.
     is_claimed = models.BooleanField(default=False)
+    is_failure_announced = models.BooleanField(default=False)
 
     class Meta:
         ordering = ["sent_at"]

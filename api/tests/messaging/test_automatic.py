@@ -163,6 +163,28 @@ def test_failures_of_one_evening_give_one_push(
     assert get_titles(sent_pushes) == expected_titles
 
 
+@pytest.mark.django_db(transaction=True)
+def test_later_success_does_not_repeat_the_failure_push(case, run_job, anonymous_client, sent_pushes):
+    ClientFactory(case=case)
+    anonymous_client.put("/dev/gateways/sms", {"isFailing": True})
+    run_job()
+    ClientFactory(case=case, mobile="9000000002")
+    anonymous_client.put("/dev/gateways/sms", {"isFailing": False})
+
+    run_job("2027-01-10T18:05+05:30")
+
+    assert get_titles(sent_pushes) == ["Automated SMS failed in 1 case"]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_failure_push_omits_a_case_whose_date_changed(case, queued_message, sent_pushes):
+    AdjournmentFactory(case=case, next_date=date(2027, 2, 1), replaced_court_date=date(2027, 1, 11))
+
+    deliver_message(queued_message.id)
+
+    assert sent_pushes == []
+
+
 def test_push_of_an_expired_message_opens_its_case(queued_message, run_recovery, sent_pushes, time_machine):
     time_machine.shift(timedelta(hours=1))
 
