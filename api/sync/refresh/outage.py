@@ -12,9 +12,13 @@ REPORT_DELAY = timedelta(hours=1)
 
 
 def record_outage() -> None:
+    SourceOutage.objects.get_or_create()
+
+
+def report_outage() -> None:
     """Email the operator once the outage has lasted REPORT_DELAY. The next call repeats an undelivered email."""
-    outage, _ = SourceOutage.objects.get_or_create()
-    if outage.is_reported or timezone.now() - outage.started_at < REPORT_DELAY:
+    outage = SourceOutage.objects.filter(is_reported=False, started_at__lte=timezone.now() - REPORT_DELAY).first()
+    if outage is None:
         return
     case_count = Case.objects.filter(sync_error=Case.SyncError.UNAVAILABLE).count()
     with suppress(EmailDeliveryError):

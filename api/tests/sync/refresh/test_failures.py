@@ -2,6 +2,7 @@ from datetime import date
 from unittest import mock
 
 import pytest
+from django.db import connection
 
 from cases.merge import merge_court_record
 from cases.models import Case
@@ -23,6 +24,12 @@ def list_outcomes():
 def set_all_failures(fake_ecourts, failure):
     for case in Case.objects.all():
         fake_ecourts.set_failure(case.cnr, failure)
+
+
+def count_advisory_locks():
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT count(*) FROM pg_locks WHERE locktype = 'advisory' AND pid = pg_backend_pid()")
+        return cursor.fetchone()[0]
 
 
 def fail_merge(failing_case, error):
@@ -132,3 +139,13 @@ def test_operator_gets_one_email_per_outage(outage, fake_ecourts, run_refresh, m
 
     assert [email.to for email in mailoutbox] == [["operator@example.com"], ["operator@example.com"]]
     assert "since Mon, 6 Jan 2025, 02:00 IST, and 5 cases" in mailoutbox[0].body
+
+
+def test_outage_email_is_sent_without_the_refresh_lock(outage, run_refresh, monkeypatch):
+    lock_counts = []
+    monkeypatch.setattr("sync.refresh.outage.send_email", lambda **fields: lock_counts.append(count_advisory_locks()))
+
+    run_refresh(NIGHT)
+    run_refresh("2025-01-06T04:00+05:30")
+
+    assert lock_counts == [0]
