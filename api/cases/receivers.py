@@ -1,3 +1,4 @@
+from contextlib import suppress
 from typing import Any
 
 from django.db import transaction
@@ -6,7 +7,7 @@ from django.dispatch import receiver
 
 from accounts.models import User
 from cases.models import CaseAccess
-from cases.writes import write_case
+from cases.writes import CaseDeletedError, write_case
 
 
 @receiver(post_save, sender=User)
@@ -19,5 +20,5 @@ def _republish_shared_cases(owner: User) -> None:
     """A case carries its owner's name, so fellow advocates must pull it again."""
     shared_cases = owner.cases.filter(accesses__role=CaseAccess.Role.ADVOCATE, accesses__is_removed=False)
     for case_id in shared_cases.values_list("id", flat=True).distinct():
-        with write_case(case_id):
+        with suppress(CaseDeletedError), write_case(case_id):
             pass
