@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { formatCaseTitle, formatPartyName, hasNamedParty } from '../utils/caseText';
+import { toTitleCase } from '../utils/courtText';
 import AppText from './AppText';
 import HighlightedText from './HighlightedText';
 import Stack from './Stack';
@@ -10,8 +11,8 @@ const PartiesLine = ({ courtCase, query }) => {
     return <HighlightedText variant="bodyBold" numberOfLines={1} text={formatCaseTitle(courtCase)} query={query} />;
   }
 
-  const petitioner = formatPartyName(courtCase.petitioner);
-  const respondent = formatPartyName(courtCase.respondent);
+  const petitioner = toTitleCase(formatPartyName(courtCase.petitioner));
+  const respondent = toTitleCase(formatPartyName(courtCase.respondent));
   const isPetitionerLonger = petitioner.length > respondent.length;
   return (
     <Stack horizontal>

@@ -7,6 +7,7 @@ import Stack from '../../components/Stack';
 import { useToday } from '../../state/useToday';
 import { getCaseBadge } from '../../utils/caseBadge';
 import { formatCaseNumber, hasNamedParty } from '../../utils/caseText';
+import { formatStage } from '../../utils/courtText';
 import { formatNearDate } from '../../utils/dates';
 import { isNextDate } from '../../utils/effectiveNextHearing';
 import { getStageOnDay } from './listing';
@@ -40,7 +41,7 @@ const ListedCaseSummary = ({ courtCase, date }) => {
           <AppText variant="smallBold" color="primary">
             {formatCaseNumber(courtCase)}
           </AppText>
-          {stage && ` · ${stage}`}
+          {stage && ` · ${formatStage(stage)}`}
         </Reference>
         {badge && (
           <BadgeFrame>

@@ -1,3 +1,4 @@
+import { toTitleCase } from '../../utils/courtText';
 import { formatCount } from '../../utils/text';
 
 const NO_ESTABLISHMENT_HEADING = 'Other courts';
@@ -6,7 +7,7 @@ const NO_ESTABLISHMENT_HEADING = 'Other courts';
 export const groupByEstablishment = (cases) => {
   const casesByHeading = new Map();
   for (const courtCase of cases) {
-    const heading = courtCase.establishment || NO_ESTABLISHMENT_HEADING;
+    const heading = toTitleCase(courtCase.establishment) || NO_ESTABLISHMENT_HEADING;
     casesByHeading.set(heading, [...(casesByHeading.get(heading) ?? []), courtCase]);
   }
   return [...casesByHeading].flatMap(([heading, group]) => [{ heading, detail: formatCount(group.length, 'case') }, ...group]);

@@ -16,6 +16,7 @@ import Stack from '../../components/Stack';
 import { useToday } from '../../state/useToday';
 import { getCaseBadge } from '../../utils/caseBadge';
 import { formatCaseNumber, hasNamedParty } from '../../utils/caseText';
+import { formatStage } from '../../utils/courtText';
 import { addDays, formatShortDate } from '../../utils/dates';
 import { getUpcomingDate } from '../../utils/effectiveNextHearing';
 import { joinParts } from '../../utils/text';
@@ -31,8 +32,8 @@ const renderLeading = (courtCase, upcomingDate, today) => {
 
 const formatProgress = (courtCase, upcomingDate) => {
   if (courtCase.status === 'disposed') return courtCase.decisionDate && `Decided ${formatShortDate(courtCase.decisionDate)}`;
-  if (upcomingDate) return courtCase.nextPurpose;
-  if (!courtCase.isFetched) return courtCase.syncError === 'not_found' ? 'Open to correct or remove it' : 'Saved on this phone';
+  if (upcomingDate) return formatStage(courtCase.nextPurpose);
+  if (!courtCase.isFetched) return courtCase.syncError === 'not_found' ? 'Open to correct or remove it' : 'Only its CNR is known so far';
   const lastDate = courtCase.effectiveNextHearing ?? courtCase.lastHearingDate;
   return lastDate ? `Last ${formatShortDate(lastDate)}` : 'Date awaited';
 };

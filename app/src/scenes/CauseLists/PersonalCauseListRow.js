@@ -2,6 +2,7 @@ import AppText from '../../components/AppText';
 import CourtLine from '../../components/CourtLine';
 import PartiesLine from '../../components/PartiesLine';
 import { formatCaseNumber } from '../../utils/caseText';
+import { formatStage } from '../../utils/courtText';
 import { formatShortDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import CauseListCard from './CauseListCard';
@@ -21,7 +22,7 @@ const PersonalCauseListRow = ({ entry }) => {
       badge={entry.isDateUnconfirmed && CONFLICT_BADGE}
       caseId={entry.id}>
       <PartiesLine courtCase={entry} />
-      <CourtLine court={entry.court || entry.establishment} detail={entry.listedFor} />
+      <CourtLine court={entry.court || entry.establishment} detail={formatStage(entry.listedFor)} />
       {footnotes.filter(Boolean).map((footnote) => (
         <AppText key={footnote} variant="small" color="textMuted">
           {footnote}

@@ -3,6 +3,7 @@ import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import ExpandableText from '../../components/ExpandableText';
 import Stack from '../../components/Stack';
+import { formatStage, toTitleCase } from '../../utils/courtText';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import AdjournmentCard from './AdjournmentCard';
@@ -18,13 +19,13 @@ const HearingEntry = ({ courtCase, entry }) => (
       <Stack gap={3}>
         <DateLine horizontal gap={12}>
           <HearingDate variant="bodyBold">{formatDate(entry.date)}</HearingDate>
-          {Boolean(entry.listedFor) && <Badge label={entry.listedFor} />}
+          {Boolean(entry.listedFor) && <Badge label={formatStage(entry.listedFor)} />}
         </DateLine>
         {entry.businessTexts.map((text) => (
           <ExpandableText key={text} text={text} />
         ))}
         <AppText variant="small" color="textMuted">
-          {joinParts([entry.description, ...entry.judges], '\n')}
+          {joinParts([entry.description, ...entry.judges.map(toTitleCase)], '\n')}
         </AppText>
       </Stack>
       {entry.adjournment && <AdjournmentCard courtCase={courtCase} adjournment={entry.adjournment} />}
