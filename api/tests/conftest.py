@@ -7,6 +7,7 @@ from rest_framework.test import APIClient
 
 from accounts.authentication import create_session_token
 from tests.accounts.factories import UserFactory
+from tests.cases.factories import CaseFactory
 
 pytest_plugins = ["tests.courts.fixtures", "tests.notifications.fixtures"]
 
@@ -25,6 +26,11 @@ def isolate_media_root(settings, tmp_path_factory):
 @pytest.fixture
 def user(db):
     return UserFactory()
+
+
+@pytest.fixture
+def case(user):
+    return CaseFactory(owner=user)
 
 
 @pytest.fixture

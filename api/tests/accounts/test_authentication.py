@@ -6,6 +6,7 @@ from rest_framework_simplejwt.backends import TokenBackend
 from rest_framework_simplejwt.tokens import AccessToken
 
 from accounts.authentication import create_session_token, find_device_session
+from tests.responses import get_error
 
 
 @pytest.mark.parametrize("header", ["", "Bearer", "Bearer a b", "Bearer invalid", "Bearer é", "Basic YTpi"])
@@ -28,7 +29,7 @@ def test_rejects_expired_token(api_client, time_machine):
 
     response = api_client.get("/cases")
 
-    assert (response.status_code, response.json()["code"]) == (401, "authentication_failed")
+    assert get_error(response) == (401, "authentication_failed")
 
 
 def test_rejects_token_of_inactive_user(api_client, user):

@@ -6,6 +6,7 @@ from rest_framework.test import APIClient
 from accounts.models import SignInCode
 from accounts.throttles import SignInThrottle
 from tests.concurrency import call_concurrently
+from tests.responses import get_error
 
 pytestmark = pytest.mark.django_db
 
@@ -64,7 +65,7 @@ def test_smtp_outage_returns_503(smtp_outage):
     with smtp_outage:
         response = post_email()
 
-    assert (response.status_code, response.json()["code"]) == (503, "email_unavailable")
+    assert get_error(response) == (503, "email_unavailable")
 
 
 def test_undelivered_code_does_not_count_towards_limits(smtp_outage):

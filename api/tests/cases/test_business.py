@@ -6,10 +6,10 @@ from cases.business import store_business
 from cases.tasks import fetch_case_business, fetch_due_business
 from dev.ecourts.builder import build_open_api_record
 from tests.cases.factories import CaseFactory, HearingFactory
+from tests.dates import JANUARY_6
 
 CNR = "KAMS020044812022"
 NOW = datetime(2025, 3, 3, 6, tzinfo=UTC)
-JANUARY_6 = date(2025, 1, 6)
 TEN_BUSINESS_TEXTS = {date(2025, 1, day): f"Business of day {day}" for day in range(1, 11)}
 
 

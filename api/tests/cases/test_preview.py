@@ -6,6 +6,7 @@ import pytest
 from cases.fetching import MAX_FETCHES_PER_HOUR, count_on_demand_fetch
 from cases.models import Case
 from dev.ecourts.builder import build_open_api_record
+from tests.responses import get_error
 
 CNR = "KAMS020044812022"
 
@@ -75,13 +76,13 @@ def test_preview_reports_source_failure(api_client, fake_ecourts, failure, expec
 def test_preview_names_cause_of_failure(api_client, body, expected_status, expected_code):
     response = api_client.post("/cases/preview", {"cnr": CNR, **body})
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
 
 
 def test_page_past_size_limit_is_refused(api_client):
     response = api_client.post("/cases/preview", {"cnr": CNR, "pageHtml": "x" * (2 * 1024 * 1024 + 1)})
 
-    assert (response.status_code, response.json()["code"]) == (413, "page_too_large")
+    assert get_error(response) == (413, "page_too_large")
 
 
 def test_fetch_past_hourly_limit_is_refused_before_upstream_call(api_client, user, fake_ecourts, time_machine):

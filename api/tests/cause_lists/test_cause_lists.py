@@ -7,6 +7,7 @@ import pytest
 from cases.fetching import MAX_FETCHES_PER_HOUR, count_on_demand_fetch
 from dev.ecourts.builder import build_open_api_record
 from tests.courts.page_files import CAUSE_LIST_PAGE, PENDING_CASE_PAGE
+from tests.responses import get_error
 
 CNR = "KAMS020044812022"
 QUERY = {"establishmentCode": "KAMS02", "courtNumber": "3", "date": "2027-01-11", "kind": "civil"}
@@ -18,10 +19,6 @@ def one_remaining_fetch(user, time_machine):
     time_machine.move_to(datetime.now(UTC), tick=False)
     for _ in range(MAX_FETCHES_PER_HOUR - 1):
         count_on_demand_fetch(user)
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_list_has_the_case_that_the_court_hears_that_day(api_client, fake_ecourts):

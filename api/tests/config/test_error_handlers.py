@@ -2,6 +2,8 @@ from unittest import mock
 
 import pytest
 
+from tests.responses import get_error
+
 
 @pytest.mark.parametrize("method", ["GET", "POST"])
 def test_unknown_route_returns_404(anonymous_client, method):
@@ -34,7 +36,7 @@ def test_validation_error_lists_fields(anonymous_client):
 def test_malformed_body_returns_400(anonymous_client, body, expected_code):
     response = anonymous_client.generic("POST", "/auth/code", body, "application/json")
 
-    assert (response.status_code, response.json()["code"]) == (400, expected_code)
+    assert get_error(response) == (400, expected_code)
 
 
 def test_oversized_json_returns_413(anonymous_client):
@@ -47,7 +49,7 @@ def test_oversized_json_returns_413(anonymous_client):
 def test_unknown_host_returns_400(anonymous_client):
     response = anonymous_client.get("/health", HTTP_HOST="other.example.com")
 
-    assert (response.status_code, response.json()["code"]) == (400, "bad_request")
+    assert get_error(response) == (400, "bad_request")
 
 
 def test_unhandled_exception_returns_500_without_its_message(api_client):

@@ -47,14 +47,8 @@ class FakeEcourts:
         return httpx.Response(response.status_code, headers=dict(response.headers), content=response.content)
 
 
-@pytest.fixture(autouse=True)
-def disable_court_source(settings):
-    """Keeps a test from calling a dev server's gateway over the loopback address in the dev settings."""
-    settings.ECOURTS_API_URL = ""
-
-
 @pytest.fixture
-def connect_court_source(disable_court_source, settings, monkeypatch):
+def connect_court_source(settings, monkeypatch):
     """Return a function that enables the real court source, with `handle_request` in place of the network."""
 
     def connect(handle_request):

@@ -1,11 +1,6 @@
 import pytest
 
-from tests.cases.factories import CaseFactory, add_fellow_advocate
-
-
-@pytest.fixture
-def case(user):
-    return CaseFactory(owner=user)
+from tests.cases.factories import add_fellow_advocate
 
 
 @pytest.fixture

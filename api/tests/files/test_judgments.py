@@ -6,6 +6,7 @@ from django.core.files.storage import default_storage
 from dev.ecourts.builder import build_open_api_record
 from tests.cases.factories import JudgmentFactory
 from tests.files.transfers import PDF, download_file, list_stored_keys, post_judgment_pdf
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -21,10 +22,6 @@ def court(fake_ecourts, case):
 
 def post_fetch(client, judgment):
     return client.post(f"/cases/{judgment.case_id}/judgments/{judgment.id}/fetch")
-
-
-def get_error(response):
-    return response.status_code, response.json()["code"]
 
 
 def test_fetch_stores_the_pdf_of_the_court(api_client, judgment, court):

@@ -9,6 +9,7 @@ from tests.cases.factories import CaseFactory
 from tests.concurrency import call_concurrently
 from tests.files.factories import AttachmentFactory
 from tests.files.transfers import PDF, download_file, list_stored_keys, post_attachment
+from tests.responses import get_error
 
 MEGABYTE = 1024 * 1024
 
@@ -63,7 +64,7 @@ def test_repeated_id_replaces_a_file_that_the_storage_lost(api_client, case):
 def test_id_of_another_case_is_a_conflict(api_client, case):
     response = post_attachment(api_client, case, attachment_id=AttachmentFactory().id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_error(response) == (409, "id_conflict")
 
 
 def test_upload_accepts_exactly_25_megabytes(api_client, case):

@@ -13,11 +13,9 @@ from tests.cases.factories import (
     add_fellow_advocate,
 )
 from tests.concurrency import call_concurrently
+from tests.dates import FEBRUARY_10, JANUARY_6, MARCH_3
 from tests.imports.files import CNR, OTHER_CNR, build_entry, build_my_cases, post_import
 
-JANUARY_6 = date(2025, 1, 6)
-FEBRUARY_10 = date(2025, 2, 10)
-MARCH_3 = date(2025, 3, 3)
 NEWER_DATES = {"date_last_list": "2025-02-10", "date_next_list": "2025-03-03"}
 
 

@@ -9,6 +9,7 @@ from cases.lifecycle import delete_case
 from messaging.models import DailyMessageCount, MessageLog
 from tests.cases.factories import CaseFactory, ClientFactory, add_fellow_advocate
 from tests.messaging.factories import MessageLogFactory
+from tests.responses import get_error
 
 TEXT = "Your case O.S. 448/2022 before II Addl. Senior Civil Judge is listed on Mon, 11 Jan 2027. - Adv. Meera Rao"
 
@@ -104,14 +105,14 @@ def test_replayed_request_sends_once(case, post_message, list_sent_messages):
 def test_rejected_request_queues_nothing(case, post_message, fields, expected_status_code, expected_code):
     response = post_message(ClientFactory(case=case), **fields)
 
-    assert (response.status_code, response.json()["code"]) == (expected_status_code, expected_code)
+    assert get_error(response) == (expected_status_code, expected_code)
     assert not MessageLog.objects.exists()
 
 
 def test_id_of_another_accounts_message_is_a_conflict(case, post_message):
     response = post_message(ClientFactory(case=case), id=MessageLogFactory().id)
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_error(response) == (409, "id_conflict")
 
 
 def test_client_of_another_case_is_not_found(case, post_message):

@@ -3,20 +3,15 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 
 from cases.access import remove_access
-from cases.merge import RecordOrigin, merge_court_record
-from courts.records import CourtRecord
 from notifications.date_changes import defer_date_changes, send_deferred_date_changes
 from notifications.tasks import send_overdue_date_changes
 from tests.cases.factories import AdjournmentFactory, CaseFactory, add_fellow_advocate
+from tests.cases.merging import merge_record
 from tests.concurrency import call_concurrently
+from tests.dates import FEBRUARY_10, JANUARY_6, JANUARY_20, MARCH_3
 from tests.notifications.fixtures import FakePushSender, get_titles
 
 pytestmark = pytest.mark.django_db
-
-JANUARY_6 = date(2025, 1, 6)
-JANUARY_20 = date(2025, 1, 20)
-FEBRUARY_10 = date(2025, 2, 10)
-MARCH_3 = date(2025, 3, 3)
 
 
 @pytest.fixture(autouse=True)
@@ -35,10 +30,6 @@ def shared_case(case):
     shared_case = CaseFactory(cnr=case.cnr, next_hearing=FEBRUARY_10)
     add_fellow_advocate(shared_case, case.owner)
     return shared_case
-
-
-def merge_record(case, **fields):
-    merge_court_record(case.id, CourtRecord(cnr=case.cnr, **fields), RecordOrigin.COURT_SOURCE)
 
 
 def merge_in_scheduled_run(*cases, **fields):

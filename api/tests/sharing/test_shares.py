@@ -25,11 +25,6 @@ from tests.sharing.factories import ClientLinkFactory
 
 
 @pytest.fixture
-def case(user):
-    return CaseFactory(owner=user)
-
-
-@pytest.fixture
 def grantee(db):
     return UserFactory(email="arjun@example.com", name="Arjun Nair")
 

@@ -2,18 +2,13 @@ from datetime import date
 
 import pytest
 
-from cases.merge import RecordOrigin, merge_court_record
-from courts.records import CourtRecord
+from tests.cases.merging import merge_record
 from tests.sync.timestamps import build_timestamp
 
 
 def put_adjournment(api_client, case, hearing_date="2025-01-06", **body):
     body = {"nextDate": "2025-02-10", "kind": "heard", "updatedAt": build_timestamp(1), **body}
     return api_client.put(f"/cases/{case.id}/adjournments/{hearing_date}", body)
-
-
-def merge_court_date(case, next_hearing):
-    merge_court_record(case.id, CourtRecord(cnr=case.cnr, next_hearing=next_hearing), RecordOrigin.COURT_SOURCE)
 
 
 def test_adjournment_replaces_current_court_date(api_client, case):
@@ -36,7 +31,7 @@ def test_adjournment_replaces_current_court_date(api_client, case):
 @pytest.mark.parametrize(("is_resolved", "expected_date"), [(True, "2025-03-03"), (False, "2025-02-10")])
 def test_saving_again_ends_conflict(api_client, case, is_resolved, expected_date):
     put_adjournment(api_client, case)
-    merge_court_date(case, date(2025, 3, 3))
+    merge_record(case, next_hearing=date(2025, 3, 3))
 
     body = put_adjournment(api_client, case, isResolved=is_resolved, updatedAt=build_timestamp(2)).json()
 
@@ -45,15 +40,15 @@ def test_saving_again_ends_conflict(api_client, case, is_resolved, expected_date
 
 def test_replay_does_not_undo_resolution(api_client, case):
     put_adjournment(api_client, case)
-    merge_court_date(case, date(2025, 2, 10))
-    merge_court_date(case, date(2025, 3, 3))
+    merge_record(case, next_hearing=date(2025, 2, 10))
+    merge_record(case, next_hearing=date(2025, 3, 3))
 
     assert put_adjournment(api_client, case).json()["effectiveNextHearing"] == "2025-03-03"
 
 
 def test_replay_does_not_hide_conflict(api_client, case):
     put_adjournment(api_client, case)
-    merge_court_date(case, date(2025, 1, 20))
+    merge_record(case, next_hearing=date(2025, 1, 20))
 
     body = put_adjournment(api_client, case).json()
 

@@ -6,6 +6,7 @@ from tests.accounts.factories import UserFactory
 from tests.cases.factories import CaseFactory, HearingFactory, add_fellow_advocate
 from tests.courts.page_files import BUSINESS_PAGE, PENDING_CASE_PAGE, PENDING_CNR
 from tests.courts.test_samples import list_samples
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -43,7 +44,7 @@ def test_rejected_page_leaves_hearing_unfetched(api_client, hearing, page_html, 
     response = put_business_page(api_client, hearing, page_html)
 
     hearing.refresh_from_db()
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert get_error(response) == (expected_status, expected_code)
     assert not hearing.is_business_fetched
 
 

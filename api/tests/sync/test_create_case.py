@@ -6,6 +6,7 @@ import pytest
 from cases.models import Case
 from dev.ecourts.builder import build_open_api_record
 from tests.cases.factories import CaseFactory
+from tests.responses import get_error
 from tests.sync.timestamps import build_timestamp
 
 CNR = "KAMS020044812022"
@@ -103,7 +104,7 @@ def test_id_of_another_account_is_rejected(api_client):
 
     response = api_client.post("/cases", MANUAL_BODY)
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_error(response) == (409, "id_conflict")
 
 
 def test_replayed_create_does_not_restore_deleted_case(api_client):
@@ -112,7 +113,7 @@ def test_replayed_create_does_not_restore_deleted_case(api_client):
 
     response = api_client.post("/cases", MANUAL_BODY)
 
-    assert (response.status_code, response.json()["code"]) == (410, "case_deleted")
+    assert get_error(response) == (410, "case_deleted")
 
 
 def test_deleted_cnr_can_be_added_with_new_id(api_client, case):

@@ -4,6 +4,7 @@ import pytest
 
 from dev.ecourts.builder import build_open_api_record
 from tests.cases.factories import CaseFactory, add_fellow_advocate
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -70,7 +71,7 @@ def test_page_changes_only_the_callers_case(api_client, case):
 def test_page_of_another_cnr_is_rejected(api_client, case):
     response = api_client.post(f"/cases/{case.id}/refresh", {"pageHtml": build_case_page("KAMS010000012020")})
 
-    assert (response.status_code, response.json()["code"]) == (422, "cnr_mismatch")
+    assert get_error(response) == (422, "cnr_mismatch")
 
 
 def test_manual_case_cannot_be_refreshed(api_client, user):

@@ -9,9 +9,10 @@ from courts.records import CourtRecord
 from dev.ecourts.builder import build_open_api_record
 from tests.accounts.factories import UserFactory
 from tests.cases.factories import CaseFactory, add_fellow_advocate
+from tests.dates import MARCH_3
+from tests.notifications.fixtures import get_titles
 
 NIGHT = "2025-01-06T02:00+05:30"
-MARCH_3 = date(2025, 3, 3)
 
 
 @pytest.fixture
@@ -61,7 +62,7 @@ def test_changes_of_several_runs_in_a_night_give_one_summary(
     for minute in range(4):
         run_refresh(f"2025-01-06T02:0{minute}+05:30")
 
-    assert [message.title for _, message in sent_pushes] == ["Dates updated in 25 cases"]
+    assert get_titles(sent_pushes) == ["Dates updated in 25 cases"]
 
 
 def test_status_that_lags_the_history_does_not_hide_a_new_date(add_case, run_refresh, fake_ecourts):
@@ -102,7 +103,7 @@ def test_later_change_is_announced_while_history_is_missing(
     run_refresh(NIGHT)
 
     assert case.hearings.count() == 0
-    assert [message.title for _, message in sent_pushes] == ["Date updated: O.S. 1/2022"]
+    assert get_titles(sent_pushes) == ["Date updated: O.S. 1/2022"]
 
 
 def test_pending_fetch_is_completed(run_refresh, fake_ecourts):
@@ -125,4 +126,4 @@ def test_dev_job_finds_a_change_on_every_call_and_pushes_once(
     for _ in range(3):
         anonymous_client.post("/dev/jobs/refresh_cases", body)
 
-    assert [message.title for _, message in sent_pushes] == ["Date updated: O.S. 1/2022"]
+    assert get_titles(sent_pushes) == ["Date updated: O.S. 1/2022"]

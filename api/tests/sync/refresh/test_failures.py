@@ -1,4 +1,3 @@
-from datetime import date
 from unittest import mock
 
 import pytest
@@ -11,10 +10,10 @@ from courts.open_api.source import OpenApiCourtSource
 from sync.tasks import refresh_cases
 from tests.cases.factories import CaseFactory
 from tests.concurrency import call_concurrently
+from tests.dates import FEBRUARY_10, MARCH_3
+from tests.notifications.fixtures import get_titles
 
 NIGHT = "2025-01-06T02:00+05:30"
-FEBRUARY_10 = date(2025, 2, 10)
-MARCH_3 = date(2025, 3, 3)
 
 
 def list_outcomes():
@@ -86,7 +85,7 @@ def test_killed_run_resumes_and_announces_every_change(changed_cases, run_refres
     calls = run_refresh("2025-01-06T02:01+05:30")
 
     assert calls[0] == ("status", [changed_cases[1].cnr])
-    assert [message.title for _, message in sent_pushes] == ["Dates updated in 2 cases"]
+    assert get_titles(sent_pushes) == ["Dates updated in 2 cases"]
 
 
 @pytest.mark.django_db(transaction=True)
