@@ -31,5 +31,13 @@ def set_next_hearing(cnr: str, next_hearing: datetime.date | None) -> None:
     stored.save(update_fields=["record"])
 
 
+def set_decision_date(cnr: str, decision_date: datetime.date) -> None:
+    """Dispose of a stored record. It keeps its next date, as real records do."""
+    stored = FakeCourtRecord.objects.exclude(record={}).get(cnr=cnr)
+    iso_date = str(decision_date)
+    stored.record.update(pend_disp="D", disp_name="Dismissed", date_of_decision=iso_date, date_last_list=iso_date)
+    stored.save(update_fields=["record"])
+
+
 def set_failure(cnr: str, failure: str | None) -> None:
     FakeCourtRecord.objects.update_or_create(cnr=cnr, defaults={"failure": failure or ""})

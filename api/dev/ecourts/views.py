@@ -10,6 +10,7 @@ from config.serializers import CamelCaseSerializer
 from config.validation import validate_data
 from dev.ecourts import store
 from dev.ecourts.models import FakeCourtRecord
+from dev.ecourts.my_cases import build_my_cases_entries
 from dev.views import DevView
 
 
@@ -17,6 +18,7 @@ class CourtRecordChangeSerializer(CamelCaseSerializer):
     record = serializers.DictField(required=False)
     business = serializers.DictField(child=serializers.CharField(allow_blank=True), required=False)
     next_hearing = serializers.DateField(required=False, allow_null=True)
+    decision_date = serializers.DateField(required=False)
     failure = serializers.ChoiceField(FakeCourtRecord.Failure.choices, required=False, allow_null=True)
 
     def validate_business(self, business: dict[str, str]) -> dict[datetime.date, str]:
@@ -33,9 +35,16 @@ class CourtRecordView(DevView):
             store.store_business(cnr, change["business"])
         if "failure" in change:
             store.set_failure(cnr, change["failure"])
-        if "next_hearing" in change:
-            try:
+        try:
+            if "next_hearing" in change:
                 store.set_next_hearing(cnr, change["next_hearing"])
-            except FakeCourtRecord.DoesNotExist as error:
-                raise NotFound(f"No record is stored for cnr={cnr}.") from error
+            if "decision_date" in change:
+                store.set_decision_date(cnr, change["decision_date"])
+        except FakeCourtRecord.DoesNotExist as error:
+            raise NotFound(f"No record is stored for cnr={cnr}.") from error
         return Response(status=204)
+
+
+class MyCasesView(DevView):
+    def get(self, request: Request) -> Response:
+        return Response(build_my_cases_entries())

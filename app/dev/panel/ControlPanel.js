@@ -1,7 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import CalendarSection from './CalendarSection';
-import CopyButton from './CopyButton';
 import CourtSection from './CourtSection';
 import GatewaysSection from './GatewaysSection';
 import JobsSection from './JobsSection';
@@ -10,10 +9,9 @@ import NotificationsSection from './NotificationsSection';
 import OpenedLinksSection from './OpenedLinksSection';
 import OperatorSection from './OperatorSection';
 import PhoneSection from './PhoneSection';
-import Section from './Section';
+import SampleCasesSection from './SampleCasesSection';
 import SharedItemsSection from './SharedItemsSection';
 import SignInSection from './SignInSection';
-import { TEST_CNRS } from './testData';
 import WhatsAppSection from './WhatsAppSection';
 
 // react-query's online state is global, and the panel must keep working while the app is offline.
@@ -31,18 +29,14 @@ const ControlPanel = () => {
         </header>
         <div className="column">
           <SignInSection />
-          <Section title="CNRs to try" isOpen>
-            {TEST_CNRS.map((cnr) => (
-              <CopyButton key={cnr} text={cnr} />
-            ))}
-          </Section>
+          <SharedItemsSection />
+          <OpenedLinksSection />
           <MessagesSection />
           <NotificationsSection />
         </div>
         <div className="column">
+          <SampleCasesSection />
           <PhoneSection />
-          <SharedItemsSection />
-          <OpenedLinksSection />
           <CourtSection />
           <JobsSection />
           <OperatorSection />

@@ -13,7 +13,7 @@ const ACTIONS = {
 };
 
 const JobsSection = () => (
-  <Section title="Run a scheduled job" hint="Each job does its work once a day. Choose a later day to run it again.">
+  <Section title="Run a scheduled job" hint="Digests and texts go once a day: choose a later day to repeat them. Texts need the automated SMS flag.">
     <ActionForm actions={ACTIONS}>
       <Field label="As of" name="date" type="date" defaultValue={getToday()} />
     </ActionForm>
