@@ -7,7 +7,7 @@ from cases.models import HEADER_FIELDS, MAX_TEXT_LENGTH, OWNER_FIELDS, Adjournme
 from config.serializers import CamelCaseModelSerializer, CamelCaseSerializer, TimestampField
 from config.timestamps import get_server_time
 
-MANUAL_HEADER_FIELDS = (*HEADER_FIELDS, "status", "stage")
+MANUAL_HEADER_FIELDS = (*HEADER_FIELDS, "status", "stage", "next_hearing")
 IDENTIFYING_FIELDS = ("cnr", "case_number", "petitioner", "respondent", "label")
 
 
@@ -33,7 +33,7 @@ class CaseCreateSerializer(CaseWriteSerializer):
 
     class Meta:
         model = Case
-        fields = ["id", "cnr", "page_html", "next_hearing", *MANUAL_HEADER_FIELDS, *OWNER_FIELDS]
+        fields = ["id", "cnr", "page_html", *MANUAL_HEADER_FIELDS, *OWNER_FIELDS]
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         if not any(attrs.get(name) for name in IDENTIFYING_FIELDS):

@@ -64,6 +64,15 @@ def test_remarks_past_limit_are_rejected(api_client, case):
     assert response.json()["fields"] == {"remarks": ["Ensure this field has no more than 5000 characters."]}
 
 
+@pytest.mark.parametrize(("cnr", "expected_date"), [(None, "2025-02-10"), (CNR, "2025-01-06")])
+def test_next_hearing_is_editable_only_without_a_cnr(api_client, user, cnr, expected_date):
+    case = CaseFactory(owner=user, cnr=cnr, next_hearing=date(2025, 1, 6))
+
+    body = put_case(api_client, case, nextHearing="2025-02-10").json()
+
+    assert body["effectiveNextHearing"] == expected_date
+
+
 def test_disposed_manual_case_has_no_date(api_client, manual_case):
     body = put_case(api_client, manual_case, status="disposed").json()
 
