@@ -122,6 +122,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     # Per client address. A court's Wi-Fi is one address for hundreds of advocates.
     "DEFAULT_THROTTLE_RATES": {"sign_in": "600/hour", "admin_sign_in": "20/hour"},
     "EXCEPTION_HANDLER": "config.error_handlers.handle_api_exception",
+    "NON_FIELD_ERRORS_KEY": "nonFieldErrors",
     "URL_FORMAT_OVERRIDE": None,
     # A validation message can quote a lone surrogate from the request, which UTF-8 cannot encode.
     "UNICODE_JSON": False,

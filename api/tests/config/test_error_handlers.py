@@ -23,6 +23,12 @@ def test_validation_error_lists_fields(anonymous_client):
     }
 
 
+def test_error_of_no_single_field_has_a_camel_case_key(anonymous_client):
+    response = anonymous_client.post("/auth/code", ["meera@example.com"])
+
+    assert list(response.json()["fields"]) == ["nonFieldErrors"]
+
+
 @pytest.mark.parametrize(
     ("body", "expected_code"),
     [
