@@ -16,7 +16,7 @@ export class DuplicateCnrError extends Error {
   constructor(cnr, caseId) {
     super(`cnr=${cnr} already belongs to caseId=${caseId}`);
     this.name = 'DuplicateCnrError';
-    this.caseId = caseId;
+    this.detail = 'This CNR is already in your diary.';
   }
 }
 

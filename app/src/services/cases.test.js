@@ -4,6 +4,7 @@ import { findOwnCaseByCnr, getCase } from '../database/cases';
 import { listMutations } from '../database/outbox';
 import { searchCases } from '../database/search';
 import { acknowledgeDateChange, addCaseByCnr, addManualCase, correctCnr, DuplicateCnrError, linkCnr, updateCase } from './cases';
+import { getErrorMessage } from './errorMessages';
 import { saveNote } from './notes';
 
 const CNR = 'KAZZ010004482022';
@@ -74,6 +75,14 @@ it('refuses to link a CNR that another case has', async () => {
   const account = await createTestAccount({ cases: [buildCase({ cnr: CNR }), buildCase({ id: 'manual', cnr: null })] });
 
   await expect(linkCnr(account, { caseId: 'manual', cnr: CNR })).rejects.toThrow(DuplicateCnrError);
+});
+
+it('tells the user when the corrected CNR is already in the diary', async () => {
+  const account = await createTestAccount({ cases: [buildCase({ cnr: CNR }), buildCase({ id: 'mistyped', cnr: MISTYPED_CNR })] });
+
+  const message = await correctCnr(account, { caseId: 'mistyped', cnr: CNR }).catch(getErrorMessage);
+
+  expect(message).toBe('This CNR is already in your diary.');
 });
 
 it('leaves a case manual when the server rejects its CNR', async () => {
