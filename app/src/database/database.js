@@ -62,6 +62,7 @@ const createDatabase = (connection) => {
       subscriptions.add(subscription);
       return () => subscriptions.delete(subscription);
     },
+    isClosed: () => isClosed,
     close: () => releaseConnection(() => connection.close()),
     delete: () => releaseConnection(() => connection.delete()),
   };

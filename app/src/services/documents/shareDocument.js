@@ -19,14 +19,17 @@ const preparePath = async (account, kind, fileName) => {
   return getAccountFilePath(account, subdirectory, fileName);
 };
 
+// A long build can outlive the session, whose end closes the database. The next user of the phone must not get the file.
+const shareFile = ({ database, device }, file) => (database.isClosed() ? device.files.remove(file.path) : device.shareSheet.shareFile(file));
+
 export const sharePdf = async (account, { kind, name, html, orientation = 'portrait' }) => {
   const path = await preparePath(account, kind, `${name}.pdf`);
   await enqueuePdfBuild(account.device, { html, path, orientation });
-  await account.device.shareSheet.shareFile({ path, mime: PDF_MIME });
+  await shareFile(account, { path, mime: PDF_MIME });
 };
 
 export const shareSpreadsheet = async (account, { kind, name, base64 }) => {
   const path = await preparePath(account, kind, `${name}.xlsx`);
   await account.device.files.write(path, base64, 'base64');
-  await account.device.shareSheet.shareFile({ path, mime: SPREADSHEET_MIME });
+  await shareFile(account, { path, mime: SPREADSHEET_MIME });
 };
