@@ -63,8 +63,12 @@ export const saveLocalFile = (database, { id, kind, caseId, name, mime, sizeByte
 export const setUploadState = (database, fileId, uploadState, rejection = null) =>
   database.query('UPDATE local_files SET upload_state = ?, rejection = ? WHERE id = ?', [uploadState, rejection, fileId]);
 
-export const confirmUploadedFiles = (database) =>
-  database.query(`UPDATE local_files SET upload_state = 'done' WHERE upload_state = 'uploaded' AND ${HAS_RECORD}`);
+export const confirmUploadedFiles = async (database) => {
+  const condition = `upload_state = 'uploaded' AND ${HAS_RECORD}`;
+  // An UPDATE makes the table's subscribers query again even when it matches no row.
+  const files = await selectLocalFiles(database, condition);
+  if (files.length > 0) await database.query(`UPDATE local_files SET upload_state = 'done' WHERE ${condition}`);
+};
 
 export const requeueOwnAttachments = (tx) =>
   tx.query(

@@ -202,3 +202,13 @@ describe('pruning', () => {
     await waitFor(() => expect(listFileNames(account.device)).toEqual([]));
   });
 });
+
+it('does not make the lists of files query again when no file has changed', async () => {
+  const account = await createTestAccount();
+  const listener = jest.fn();
+  account.database.subscribe(['local_files'], listener);
+
+  await pruneLocalFiles(account);
+
+  expect(listener).not.toHaveBeenCalled();
+});
