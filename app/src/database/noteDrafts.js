@@ -3,6 +3,11 @@
 export const listNoteDrafts = (database, { caseId }) =>
   database.query('SELECT hearing_date AS hearingDate, text, base_text AS baseText FROM note_drafts WHERE case_id = ?', [caseId]);
 
+export const countNoteDrafts = async (database) => {
+  const [{ draftCount }] = await database.query('SELECT count(*) AS draftCount FROM note_drafts');
+  return draftCount;
+};
+
 export const upsertNoteDraft = (database, { caseId, hearingDate, text, baseText }) =>
   database.query('INSERT OR REPLACE INTO note_drafts (case_id, hearing_date, text, base_text) VALUES (?, ?, ?, ?)', [
     caseId,
