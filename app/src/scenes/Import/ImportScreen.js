@@ -29,7 +29,7 @@ const ImportScreen = ({ navigation }) => {
     else if (!hasText || (await requestConfirmation(DISCARD_DIALOG))) navigation.dispatch(data.action);
   });
 
-  useEffect(() => () => removeStagedFile(account), [account]);
+  useEffect(() => () => removeStagedFile(account).catch(console.warn), [account]);
 
   const showPreview = (newPreview) => {
     const { createdCount, updatedCount, dateConflicts, rejectedRows } = newPreview;
