@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { getCase } from '../database/cases';
+import { acknowledgeDateChange } from '../services/cases';
 import { useAccount } from '../state/session';
 
-const openNotificationTarget = async ({ database, sync }, navigation, { caseId, date }) => {
+const openNotificationTarget = async (account, navigation, { caseId, date }) => {
+  const { database, sync } = account;
   if (caseId) {
     // The push of a newly shared case can arrive before the case does.
     if (!(await getCase(database, { caseId }))) await sync.syncNow();
     navigation.navigate('CaseDetail', { caseId });
+    // The case can open before the pull brings the change that the user has just read.
+    await sync.requestSync();
+    await acknowledgeDateChange(account, { caseId });
   } else {
     navigation.navigate('Home', date ? { screen: 'Agenda', params: { date } } : { screen: 'Cases' }, { pop: true });
   }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCase } from '../../test/factories';
 import { buildCasePage } from '../../test/fakeApi';
 import { createFakeDevice } from '../../test/fakeDevice';
@@ -41,4 +41,14 @@ it('pulls a case that the phone does not have yet before opening it', async () =
   await act(async () => device.pushGateway.press({ caseId: 'case-1' }));
 
   expect(await screen.findByRole('button', { name: 'Case menu' })).toBeOnTheScreen();
+});
+
+it('acknowledges a date change that is pulled after its push was tapped', async () => {
+  const dateChangedAt = '2024-01-01T00:00:00Z';
+  const { device, fakeApi } = await renderApp({ cases: [buildCase()] });
+  fakeApi.setResponse('GET /cases', { data: buildCasePage({ cases: [buildCase({ dateChanged: true, dateChangedAt })] }) });
+
+  await act(async () => device.pushGateway.press({ caseId: 'case-1' }));
+
+  await waitFor(() => expect(fakeApi.listWrites()).toContainEqual(expect.objectContaining({ body: { dateChangedAt } })));
 });
