@@ -77,7 +77,7 @@ def _format_change(case: Case, previous_date: date | None) -> str:
     status = _format_status(case)
     diary_dates = (case.effective_next_hearing, case.conflicting_next_hearing)
     if advocate_date := next((diary_date for diary_date in diary_dates if diary_date != case.next_hearing), None):
-        return f"{status} on eCourts. Your date is {format_date(advocate_date)}."
+        return f"{status} on eCourts. The diary has {format_date(advocate_date)}."
     if previous_date and previous_date != case.next_hearing and not case.is_disposed:
         return f"{status} (was {format_date(previous_date)})"
     return status

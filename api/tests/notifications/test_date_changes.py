@@ -111,7 +111,7 @@ def test_conflict_with_own_date_is_announced_after_shared_case(case, shared_case
 
     merge_record(case, next_hearing=MARCH_3)
 
-    assert sent_pushes[-1][1].body.startswith("Next date Mon, 3 Mar 2025 on eCourts. Your date is Mon, 7 Apr 2025.")
+    assert sent_pushes[-1][1].body.startswith("Next date Mon, 3 Mar 2025 on eCourts. The diary has Mon, 7 Apr 2025.")
 
 
 def test_25_changes_of_one_run_send_one_silent_summary(user, sent_pushes):
@@ -148,7 +148,7 @@ def test_court_date_before_advocates_date_is_pushed_with_sound(sent_pushes):
 
     [(_, message)] = sent_pushes
     assert message.has_sound
-    assert message.body.startswith("Next date Mon, 10 Feb 2025 on eCourts. Your date is Mon, 3 Mar 2025.")
+    assert message.body.startswith("Next date Mon, 10 Feb 2025 on eCourts. The diary has Mon, 3 Mar 2025.")
 
 
 def test_immediate_push_supersedes_deferred_change(case, sent_pushes):

@@ -16,8 +16,13 @@ const syncedEventsCache = new WeakMap();
 export const invalidateCalendarCache = (account) => syncedEventsCache.delete(account);
 
 const buildEvent = (courtCase, today) => {
-  const { nextPurpose, lastBusiness } = courtCase;
-  const lines = [formatCourt(courtCase), nextPurpose && `Stage: ${nextPurpose}`, lastBusiness && `Last business: ${lastBusiness}`];
+  const { nextPurpose, lastBusiness, conflictingNextHearing } = courtCase;
+  const lines = [
+    conflictingNextHearing && 'Date to be confirmed',
+    formatCourt(courtCase),
+    nextPurpose && `Stage: ${nextPurpose}`,
+    lastBusiness && `Last business: ${lastBusiness}`,
+  ];
   return { date: getUpcomingDate(courtCase, today), title: formatCaseHeadline(courtCase), description: joinParts(lines, '\n') };
 };
 

@@ -109,3 +109,11 @@ it('writes the same events again when calendar sync is switched back on', async 
 
   expect(await syncAndListEvents(account)).toMatchObject([{ date: '2027-01-11' }]);
 });
+
+it('marks the event of a conflict as unconfirmed', async () => {
+  const account = await createAccount([buildCase({ nextHearing: '2027-03-01', adjournments: [buildAdjournment({ nextDate: '2027-02-15' })] })]);
+
+  const [event] = await syncAndListEvents(account);
+
+  expect(event.description).toMatch(/^Date to be confirmed\n/);
+});
