@@ -1,6 +1,6 @@
 import { listUnnotifiedClients } from '../utils/autoSms';
 import { isCaseFetched } from '../utils/caseFields';
-import { getEffectiveNextHearing } from '../utils/effectiveNextHearing';
+import { getEffectiveNextHearing, getLastHeardDate } from '../utils/effectiveNextHearing';
 import { applyMutation, buildQueuedCase } from './applyMutation';
 import { parseListRow } from './caseList';
 import { listCaseMutations } from './outbox';
@@ -9,7 +9,7 @@ import { getSyncValue } from './syncState';
 
 const addDerivedFields = (storedCase) => {
   const courtCase = { ...storedCase, ...getEffectiveNextHearing(storedCase), isFetched: isCaseFetched(storedCase) };
-  return { ...courtCase, hasUnnotifiedClient: listUnnotifiedClients(courtCase).length > 0 };
+  return { ...courtCase, lastHeardDate: getLastHeardDate(courtCase), hasUnnotifiedClient: listUnnotifiedClients(courtCase).length > 0 };
 };
 
 /** Returns the cases as the user sees them: the server's copy of each, with its mutations applied in order. Deleted cases are left out. */

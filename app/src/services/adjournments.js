@@ -1,7 +1,7 @@
 import { findRecord } from '../database/applyMutation';
 import { getActiveAdjournment, getAdjournmentTarget } from '../utils/adjournmentTarget';
 import { getToday } from '../utils/dates';
-import { getLatestAdjournment } from '../utils/effectiveNextHearing';
+import { getLatestAdjournment, getOverriddenCourtDate } from '../utils/effectiveNextHearing';
 import { commitEdit, editCase, editCases, enqueueEdit, readOwnCase } from './edits';
 import { enqueueNoteText } from './notes';
 
@@ -35,9 +35,12 @@ export const moveDay = (account, { caseIds, nextDate }) => {
   });
 };
 
+// A pull can settle the question while the prompt is on screen.
+const hasTwoDates = (courtCase) => courtCase.nextDateSource === 'conflict' || getOverriddenCourtDate(courtCase, getToday()) !== null;
+
 const resolveConflict = (account, caseId, { isResolved }) =>
   editCase(account, caseId, (courtCase) =>
-    courtCase.nextDateSource === 'conflict' ? buildAdjournmentMutation(courtCase, getLatestAdjournment(courtCase), isResolved) : null
+    hasTwoDates(courtCase) ? buildAdjournmentMutation(courtCase, getLatestAdjournment(courtCase), isResolved) : null
   );
 
 /** "Use eCourts date" */

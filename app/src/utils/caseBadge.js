@@ -1,5 +1,5 @@
 import { addDays, formatRecency } from './dates';
-import { getUpcomingDate } from './effectiveNextHearing';
+import { getOverriddenCourtDate, getUpcomingDate } from './effectiveNextHearing';
 
 const STALE_AFTER_MS = 48 * 60 * 60 * 1000;
 const IMMINENT_HEARING_DAYS = 7;
@@ -16,17 +16,20 @@ export const getStaleTone = (courtCase, today) => {
 export const describeLastCheck = ({ isImportOnly, lastSyncedAt }, today) =>
   `${isImportOnly ? 'Imported' : 'Checked'} ${formatRecency(lastSyncedAt, today)}`;
 
+export const getEnteredDateLabel = ({ role }) => (role === 'owner' ? 'Your date' : 'Their date');
+
 /** Returns the most urgent `{ label, tone }` that applies to the case, or null. */
 export const getCaseBadge = (courtCase, today) => {
   if (courtCase.status === 'disposed') return { label: 'Disposed', tone: courtCase.dateChanged ? 'accent' : 'neutral' };
   const hasUpcomingDate = getUpcomingDate(courtCase, today) !== null;
-  if (courtCase.nextDateSource === 'conflict' && hasUpcomingDate) return { label: 'Two dates', tone: 'accent' };
+  const hasTwoDates = hasUpcomingDate ? courtCase.nextDateSource === 'conflict' : getOverriddenCourtDate(courtCase, today) !== null;
+  if (hasTwoDates) return { label: 'Two dates', tone: 'accent' };
   if (courtCase.dateChanged) return { label: 'Date changed', tone: 'accent' };
   if (courtCase.hasUnnotifiedClient && hasUpcomingDate) return { label: 'SMS failed', tone: 'accent' };
   if (!courtCase.isFetched) {
     return courtCase.syncError === 'not_found' ? { label: 'Not found', tone: 'accent' } : { label: 'Pending fetch', tone: 'warning' };
   }
-  if (courtCase.nextDateSource === 'advocate' && hasUpcomingDate) return { label: 'Your date', tone: 'primary' };
+  if (courtCase.nextDateSource === 'advocate' && hasUpcomingDate) return { label: getEnteredDateLabel(courtCase), tone: 'primary' };
   const staleTone = getStaleTone(courtCase, today);
   if (staleTone) return { label: describeLastCheck(courtCase, today), tone: staleTone };
   if (courtCase.syncState === 'error') return { label: 'Check failed', tone: 'warning' };

@@ -43,3 +43,11 @@ it.each([
 ])('drops the badge of %s once the case awaits a date', (description, fields) => {
   expect(getBadge({ cnr: null, effectiveNextHearing: '2027-01-08', ...fields })).toBeNull();
 });
+
+it('warns of the court’s coming date after the advocate’s own has passed', () => {
+  expect(getBadge({ nextDateSource: 'advocate', effectiveNextHearing: '2027-01-08', nextHearing: '2027-01-11' }).label).toBe('Two dates');
+});
+
+it('does not call the owner’s date a fellow advocate’s own', () => {
+  expect(getBadge({ role: 'advocate', nextDateSource: 'advocate', effectiveNextHearing: '2027-01-18' }).label).toBe('Their date');
+});

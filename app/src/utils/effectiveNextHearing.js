@@ -37,9 +37,21 @@ export const getUpcomingDate = ({ effectiveNextHearing, conflictingNextHearing }
 /** Whether `date` is the case's effective date, or either date of its conflict, as opposed to the day of an earlier hearing. */
 export const isNextDate = (courtCase, date) => [courtCase.effectiveNextHearing, courtCase.conflictingNextHearing].includes(date);
 
+/** Returns the court's date when it is still to come but the advocate's date overrides it, and otherwise null. */
+export const getOverriddenCourtDate = (courtCase, today) => {
+  const { nextDateSource, nextHearing, lastHeardDate } = courtCase;
+  return nextDateSource === 'advocate' && nextHearing >= today && nextHearing !== lastHeardDate ? nextHearing : null;
+};
+
+const listHeardDates = ({ lastHearingDate, adjournments }) =>
+  [lastHearingDate, ...adjournments.filter(({ kind }) => kind === 'heard').map(({ hearingDate }) => hearingDate)].filter(Boolean);
+
+/** Returns the last day on which the court or the advocate recorded a hearing, or null. */
+export const getLastHeardDate = (courtCase) => listHeardDates(courtCase).sort().at(-1) ?? null;
+
 /** Returns every day on which the case is listed in the diary. */
-export const getListedDates = ({ effectiveNextHearing, conflictingNextHearing, lastHearingDate, hearings, adjournments }) => {
+export const getListedDates = (courtCase) => {
+  const { effectiveNextHearing, conflictingNextHearing, hearings } = courtCase;
   const hearingDates = hearings.map(({ date }) => date);
-  const heardDates = adjournments.filter(({ kind }) => kind === 'heard').map(({ hearingDate }) => hearingDate);
-  return [...new Set([effectiveNextHearing, conflictingNextHearing, lastHearingDate, ...hearingDates, ...heardDates])].filter(Boolean);
+  return [...new Set([effectiveNextHearing, conflictingNextHearing, ...hearingDates, ...listHeardDates(courtCase)])].filter(Boolean);
 };

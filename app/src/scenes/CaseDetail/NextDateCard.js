@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import Stack from '../../components/Stack';
 import { useToday } from '../../state/useToday';
 import { getUpcomingDate } from '../../utils/effectiveNextHearing';
+import CourtDateBanner from '../NextDate/CourtDateBanner';
 import DateConflictPrompt from '../NextDate/DateConflictPrompt';
 import EnterNextDateButton from '../NextDate/EnterNextDateButton';
 import AutoSmsFailureBanner from '../Notify/AutoSmsFailureBanner';
@@ -56,6 +57,7 @@ const NextDateCard = ({ courtCase, hadBadge }) => {
           </AppText>
         )}
       </Stack>
+      <CourtDateBanner courtCase={courtCase} />
       <AutoSmsFailureBanner courtCase={courtCase} />
       {renderActions(courtCase, today)}
     </Surface>

@@ -1,6 +1,6 @@
-import { describeLastCheck, getStaleTone } from '../../utils/caseBadge';
+import { describeLastCheck, getEnteredDateLabel, getStaleTone } from '../../utils/caseBadge';
 import { formatDate, formatRelativeDate, formatShortDate } from '../../utils/dates';
-import { getUpcomingDate } from '../../utils/effectiveNextHearing';
+import { getOverriddenCourtDate, getUpcomingDate } from '../../utils/effectiveNextHearing';
 import { joinParts } from '../../utils/text';
 
 /** The court's previous date, unless the case was heard on it, which makes the new date an ordinary adjournment. */
@@ -19,7 +19,11 @@ export const describeNextDate = (courtCase, { today, hadBadge }) => {
 
   const upcomingDate = getUpcomingDate(courtCase, today);
   const overline = joinParts(['Next date', courtCase.nextPurpose]);
-  if (upcomingDate) return { overline, headline: formatRelativeDate(upcomingDate, today), note: formatReplacedDate(courtCase, hadBadge) };
+  if (upcomingDate) {
+    const courtDate = getOverriddenCourtDate(courtCase, today);
+    const note = courtDate ? `eCourts still shows ${formatDate(courtDate, 'ddd, D MMM')}` : formatReplacedDate(courtCase, hadBadge);
+    return { overline, headline: formatRelativeDate(upcomingDate, today), note };
+  }
 
   if (!courtCase.isFetched) {
     return courtCase.syncError === 'not_found'
@@ -33,15 +37,14 @@ export const describeNextDate = (courtCase, { today, hadBadge }) => {
 
 /** Returns where the date comes from, as `{ source, lastCheck, needsAttention }`. */
 export const describeDateSource = (courtCase, today) => {
-  const { cnr, isFetched, isImportOnly, lastSyncedAt, syncState } = courtCase;
-  const nextDateSource = getUpcomingDate(courtCase, today) ? courtCase.nextDateSource : 'none';
-  if (!cnr) return { source: nextDateSource === 'advocate' ? 'Your date' : '', lastCheck: 'No CNR', needsAttention: false };
+  const { cnr, isFetched, isImportOnly, nextDateSource, lastSyncedAt, syncState } = courtCase;
+  if (!cnr) return { source: nextDateSource === 'advocate' ? getEnteredDateLabel(courtCase) : '', lastCheck: 'No CNR', needsAttention: false };
   if (!isFetched) return { source: '', lastCheck: '', needsAttention: false };
 
   const recordSource = isImportOnly ? 'Not checked yet' : 'From eCourts';
   const courtSource = syncState === 'error' ? 'Last check failed' : recordSource;
   return {
-    source: { advocate: 'Your date', conflict: 'To be confirmed' }[nextDateSource] ?? courtSource,
+    source: { advocate: getEnteredDateLabel(courtCase), conflict: 'To be confirmed' }[nextDateSource] ?? courtSource,
     lastCheck: lastSyncedAt ? describeLastCheck(courtCase, today) : 'Not checked yet',
     needsAttention: syncState === 'error' || getStaleTone(courtCase, today) === 'warning',
   };

@@ -21,3 +21,12 @@ it('does not present an imported date as checked with eCourts', () => {
 
   expect(describeDateSource(courtCase, '2027-01-11')).toMatchObject({ source: 'Not checked yet', lastCheck: 'Imported yesterday' });
 });
+
+it.each([
+  ['names the court’s date after a move', null, 'eCourts still shows Mon, 11 Jan'],
+  ['omits the court’s date once the advocate recorded its hearing', '2027-01-11', ''],
+])('%s', (description, lastHeardDate, expectedNote) => {
+  const fields = { nextDateSource: 'advocate', effectiveNextHearing: '2027-02-01', nextHearing: '2027-01-11', lastHeardDate };
+
+  expect(describeCase(fields).note).toBe(expectedNote);
+});

@@ -2,13 +2,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Stack from '../../components/Stack';
-import { acceptCourtDate, keepAdvocateDate } from '../../services/adjournments';
+import { keepAdvocateDate } from '../../services/adjournments';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useAction } from '../../state/useAction';
 import { useToday } from '../../state/useToday';
 import { formatNearDate } from '../../utils/dates';
 import { getLatestAdjournment } from '../../utils/effectiveNextHearing';
+import { useCourtDateAcceptance } from './useCourtDateAcceptance';
 
 /** Asks the owner which date is right when the court's differs from the one that they entered. */
 const DateConflictPrompt = ({ courtCase }) => {
@@ -18,10 +19,7 @@ const DateConflictPrompt = ({ courtCase }) => {
   const courtDateText = formatNearDate(courtCase.nextHearing, today);
   const advocateDateText = formatNearDate(getLatestAdjournment(courtCase).nextDate, today);
 
-  const acceptance = useAction(async () => {
-    await acceptCourtDate(account, { caseId: courtCase.id });
-    showToast(`Using the eCourts date, ${courtDateText}.`);
-  });
+  const acceptance = useCourtDateAcceptance(courtCase);
   const rejection = useAction(async () => {
     await keepAdvocateDate(account, { caseId: courtCase.id });
     showToast(`Keeping your date, ${advocateDateText}.`);
