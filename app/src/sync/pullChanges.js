@@ -13,11 +13,19 @@ export const applyCasePage = (database, { cases, removedCaseIds, cursor }) =>
     await setSyncValue(tx, 'cursor', cursor);
   });
 
-export const pullChanges = async ({ database, api }) => {
-  let page = await fetchCasePage(api, await getSyncValue(database, 'cursor'));
+/** Downloads each page after `cursor` while the previous one is stored. */
+const pullRemainingPages = async ({ database, api }, cursor) => {
+  let page = await fetchCasePage(api, cursor);
   while (page.hasMore) {
     // If the request fails first, this page is still stored before any later use of the database, since its transaction is already queued.
     [page] = await Promise.all([fetchCasePage(api, page.cursor), applyCasePage(database, page)]);
   }
   await applyCasePage(database, page);
+};
+
+export const pullChanges = async ({ database, api }) => {
+  const firstPage = await fetchCasePage(api, await getSyncValue(database, 'cursor'));
+  // The first page is stored alone, so that the queries of the first rows do not wait behind the second page's transaction.
+  await applyCasePage(database, firstPage);
+  if (firstPage.hasMore) await pullRemainingPages({ database, api }, firstPage.cursor);
 };

@@ -45,6 +45,19 @@ describe('a pull', () => {
     expect(listCursors(account)).toEqual(['cursor-1', 'cursor-2', 'cursor-2']);
   });
 
+  it('stores a page although the download of the next one fails meanwhile', async () => {
+    const account = await createTestAccount();
+    const nextCursors = { 'cursor-1': 'cursor-2', 'cursor-2': 'cursor-3' };
+    account.fakeApi.setResponse('GET /cases', ({ params }) =>
+      params.since in nextCursors ? { data: buildCasePage({ cursor: nextCursors[params.since], hasMore: true }) } : NETWORK_FAILURE
+    );
+
+    await syncOnce(account);
+    await syncOnce(account);
+
+    expect(listCursors(account)).toEqual(['cursor-1', 'cursor-2', 'cursor-3', 'cursor-3']);
+  });
+
   it('keeps the court record while the server knows only the CNR', async () => {
     const account = await createTestAccount({ cases: [buildCase()] });
 
