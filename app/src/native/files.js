@@ -1,10 +1,15 @@
-import { copyFile, exists, stat, writeFile } from '@dr.pogodin/react-native-fs';
+import { copyFile, exists, stat, TemporaryDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { getAbsolutePath, getFileUri, moveIntoFilesDirectory, removeIfExists, runWithTemporaryPath } from './filesDirectory';
 
 // react-native-fs removes the scheme of a file URI without decoding the rest. It opens a content URI as it is.
 const decodeFileUri = (uri) => (uri.startsWith('file://') ? decodeURIComponent(uri) : uri);
+
+// iOS names the same directory with and without /private.
+const normalizePath = (path) => path.replace(/^(file:\/\/)?(\/private)?/, '').replace(/\/$/, '');
+
+const isTemporaryFile = (uri) => normalizePath(uri).startsWith(`${normalizePath(TemporaryDirectoryPath)}/`);
 
 export const files = {
   /** Copies the result of the document picker or the camera to `path`, and returns the size of the copy. */
@@ -13,6 +18,8 @@ export const files = {
       await copyFile(decodeFileUri(uri), temporaryPath);
       const { size } = await stat(temporaryPath);
       await moveIntoFilesDirectory(temporaryPath, path);
+      // The camera and the iOS picker leave their own copy, which would outlive the attachment and the session.
+      if (isTemporaryFile(uri)) await removeIfExists(decodeFileUri(uri));
       return { sizeBytes: size };
     }),
   write: (path, data, encoding = 'utf8') =>

@@ -8,6 +8,7 @@ const mockDisk = new Map();
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/caches',
   DocumentDirectoryPath: '/documents',
+  TemporaryDirectoryPath: '/private/var/tmp/',
   mkdir: jest.fn(),
   exists: async (path) => mockDisk.has(path),
   stat: async (path) => ({ size: mockDisk.get(path).length }),
@@ -61,6 +62,22 @@ describe('files', () => {
 
   it('ignores the removal of a missing file', async () => {
     await expect(files.remove('a.txt')).resolves.toBeUndefined();
+  });
+
+  it.each(['file:///var/tmp/photo.jpg', 'file:///private/var/tmp/Inbox/a.pdf'])('removes the temporary source %s after copying it', async (uri) => {
+    mockDisk.set(uri, 'source');
+
+    await files.copyIn(uri, 'a');
+
+    expect(getDiskContents()).toEqual({ '/documents/files/a': 'copy' });
+  });
+
+  it('keeps a source outside the temporary directory', async () => {
+    mockDisk.set('file:///storage/a.pdf', 'source');
+
+    await files.copyIn('file:///storage/a.pdf', 'a');
+
+    expect(getDiskContents()).toEqual({ 'file:///storage/a.pdf': 'source', '/documents/files/a': 'copy' });
   });
 
   it('replaces an existing file', async () => {
