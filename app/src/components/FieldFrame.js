@@ -1,6 +1,7 @@
 import styled from 'styled-components/native';
 import AppText from './AppText';
 import Stack from './Stack';
+import { useAnnouncement } from './useAnnouncement';
 
 const getBorderColorName = ({ error, isFocused }) => {
   if (error) return 'accent';
@@ -8,26 +9,29 @@ const getBorderColorName = ({ error, isFocused }) => {
 };
 
 /** The label, outline, hint, error and counter around a field's control. */
-const FieldFrame = ({ label, hint, error, counter, isFocused = false, fill = false, children, ...viewProps }) => (
-  <Stack gap={6} fill={fill} {...viewProps}>
-    <AppText variant="smallBold">{label}</AppText>
-    <Outline $color={getBorderColorName({ error, isFocused })} $width={isFocused || error ? 2 : 1} $fill={fill}>
-      {children}
-    </Outline>
-    {Boolean(error || hint || counter) && (
-      <Notes>
-        <Stack fill>
-          <AppText variant="small" color={error ? 'accent' : 'textMuted'} role={error ? 'alert' : undefined}>
-            {error || hint}
+const FieldFrame = ({ label, hint, error, counter, isFocused = false, fill = false, children, ...viewProps }) => {
+  useAnnouncement(error);
+  return (
+    <Stack gap={6} fill={fill} {...viewProps}>
+      <AppText variant="smallBold">{label}</AppText>
+      <Outline $color={getBorderColorName({ error, isFocused })} $width={isFocused || error ? 2 : 1} $fill={fill}>
+        {children}
+      </Outline>
+      {Boolean(error || hint || counter) && (
+        <Notes>
+          <Stack fill>
+            <AppText variant="small" color={error ? 'accent' : 'textMuted'} role={error ? 'alert' : undefined}>
+              {error || hint}
+            </AppText>
+          </Stack>
+          <AppText variant="small" color="textMuted">
+            {counter}
           </AppText>
-        </Stack>
-        <AppText variant="small" color="textMuted">
-          {counter}
-        </AppText>
-      </Notes>
-    )}
-  </Stack>
-);
+        </Notes>
+      )}
+    </Stack>
+  );
+};
 
 // The padding makes up for the border, so that the content stays still when the border widens.
 // The initial height of a filling outline keeps a long text from growing it inside a scroll view.
