@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import AppProviders from '../src/AppProviders';
 import ToastHost from '../src/components/ToastHost';
 import RootNavigator from '../src/navigation/RootNavigator';
@@ -18,7 +18,11 @@ export const renderApp = async ({ device = createFakeDevice(), ...options } = {}
   return result;
 };
 
-/** It does not return the handler's promise, which can stay pending for as long as an overlay is open. */
+/** Presses a control and renders the updates that follow at once. */
 export const pressControl = async (role, name) => {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => {
+    // The handler's promise is not awaited, because it can stay pending for as long as an overlay is open.
+    fireEvent.press(control);
+  });
 };

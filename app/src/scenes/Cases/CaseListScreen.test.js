@@ -20,7 +20,7 @@ it('groups pending cases into date sections', async () => {
 it('lists a shared case under Shared with its owner', async () => {
   await renderApp({ cases: [buildListedCase(1, 3, { role: 'advocate', ownerName: 'Arjun Nair' })] });
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Shared' }));
+  await pressControl('tab', 'Shared');
 
   expect(await screen.findByText('Shared by Arjun Nair')).toBeOnTheScreen();
 });
@@ -84,7 +84,7 @@ it('clears the date-changed badge when the case is opened', async () => {
 
   fireEvent.press(await screen.findByText('Date changed'));
   await screen.findByRole('button', { name: 'Case menu' });
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressControl('button', 'Back');
 
   await screen.findByRole('button', { name: 'Add case' });
   expect(screen.queryByText('Date changed')).toBeNull();

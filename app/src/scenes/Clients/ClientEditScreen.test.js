@@ -6,14 +6,12 @@ import { getCase } from '../../database/cases';
 
 const OTHER_CASE = buildCase({ id: 'case-2', cnr: 'KAZZ010000192022', caseNumber: '19', clients: [buildClient({ notes: 'Fee due' })] });
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
 const openNewClientForm = async () => {
   const { account, device } = await renderApp({ cases: [buildCase(), OTHER_CASE] });
   await act(async () => device.network.setOnline(false));
   fireEvent.press(await screen.findByText('O.S. 448/2022'));
-  fireEvent.press(await screen.findByRole('tab', { name: 'Clients' }));
-  await pressButton('Add client');
+  await pressControl('tab', 'Clients');
+  await pressControl('button', 'Add client');
   await userEvent.paste(await screen.findByLabelText('Name'), 'Laksh');
   return account;
 };
@@ -22,7 +20,7 @@ it('stores a mobile typed with a country code as ten digits', async () => {
   const { database } = await openNewClientForm();
   await userEvent.paste(screen.getByLabelText('Mobile'), '+91 90000 00007');
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   await screen.findByText('Client saved.');
   expect(await getCase(database, { caseId: 'case-1' })).toMatchObject({ clients: [{ mobile: '9000000007', botOptIn: false }] });
@@ -32,7 +30,7 @@ it('rejects a mobile of nine digits', async () => {
   await openNewClientForm();
   await userEvent.paste(screen.getByLabelText('Mobile'), '900000000');
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText('Enter a 10-digit mobile number.')).toBeOnTheScreen();
 });
@@ -49,7 +47,7 @@ it('copies only the contact details of a suggested client', async () => {
 it('asks before leaving with unsaved changes', async () => {
   await openNewClientForm();
 
-  await pressButton('Back');
+  await pressControl('button', 'Back');
 
   expect(await screen.findByText('Save your changes?')).toBeOnTheScreen();
 });
@@ -59,7 +57,7 @@ it('reports a full disk and keeps the typed text', async () => {
   await userEvent.paste(screen.getByLabelText('Mobile'), '9000000007');
   jest.spyOn(database, 'transaction').mockRejectedValue(new Error('database or disk is full'));
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Laksh');
@@ -85,7 +83,7 @@ it('keeps an opt-out that another phone made while the form was open', async () 
   await userEvent.paste(await screen.findByLabelText('Notes'), 'Fee due');
   await act(async () => storeCases(account, [buildCase({ clients: [buildClient({ botOptIn: false })] })]));
 
-  await pressButton('Save');
+  await pressControl('button', 'Save');
 
   await screen.findByText('Client saved.');
   expect(await getCase(account.database, { caseId: 'case-1' })).toMatchObject({ clients: [{ notes: 'Fee due', botOptIn: false }] });

@@ -74,7 +74,7 @@ it('hands a file that it cannot show to another app', async () => {
 it('warns about an unsent file at sign-out, then removes it', async () => {
   const { account, device } = await renderApp({ cases: [buildCase()] });
   await act(() => attachFile(account));
-  await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await pressControl('tab', 'Settings');
 
   await userEvent.press(await screen.findByText('Sign out'));
   await screen.findByText('1 change not synced yet');

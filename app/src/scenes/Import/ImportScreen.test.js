@@ -93,7 +93,7 @@ it('is disabled offline, with the reason', async () => {
 it('returns from the preview to the pasted text', async () => {
   await openImport({ createdCount: 1 });
   await pasteText('KAMS020004482022');
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Find cases' })));
+  await pressControl('button', 'Find cases');
   await screen.findByLabelText('New: 1');
 
   await pressControl('button', 'Back');

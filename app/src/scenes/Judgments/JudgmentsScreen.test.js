@@ -23,7 +23,7 @@ it('filters the judgments by kind', async () => {
   await openJudgments();
   await screen.findByText('Order on I.A. 2');
 
-  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Final' })));
+  await pressControl('tab', 'Final');
 
   expect(screen.getByText('Judgment and decree')).toBeOnTheScreen();
   expect(screen.queryByText('Order on I.A. 2')).toBeNull();

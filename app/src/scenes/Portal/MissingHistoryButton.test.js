@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildCase, buildHearing } from '../../../test/factories';
+import { pressControl } from '../../../test/renderApp';
 import { renderSignedIn } from '../../../test/renderSignedIn';
 import AppProviders from '../../AppProviders';
 import ToastHost from '../../components/ToastHost';
@@ -21,7 +22,7 @@ it('fetches the history of an imported case from the source of the server', asyn
   const { fakeApi } = await renderButton(buildCase({ lastHearingDate: '2024-11-26' }));
   fakeApi.setResponse('POST /cases/case-1/refresh', { data: buildCase() });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Get hearing history' }));
+  await pressControl('button', 'Get hearing history');
 
   expect(await screen.findByText('Up to date with eCourts.')).toBeOnTheScreen();
 });

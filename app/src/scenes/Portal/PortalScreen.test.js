@@ -15,8 +15,6 @@ const FakeWebView = ({ ref, ...props }) => {
   return <View testID="web-view" {...props} />;
 };
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-
 const openCase = async ({ user } = {}) => {
   const app = await renderApp({ user, cases: [buildCase()], device: createFakeDevice({ views: { WebView: FakeWebView } }) });
   await userEvent.press(await screen.findByText('O.S. 448/2022'));
@@ -35,8 +33,8 @@ it('offers the portal when the source is down', async () => {
   const { fakeApi } = await openCase();
   fakeApi.setResponse(REFRESH_ROUTE, { data: buildCase({ syncError: 'unavailable' }) });
 
-  await pressButton('Refresh');
-  await pressButton('Check on eCourts');
+  await pressControl('button', 'Refresh');
+  await pressControl('button', 'Check on eCourts');
 
   expect(await screen.findByRole('heading', { name: 'eCourts website' })).toBeOnTheScreen();
 });
@@ -46,7 +44,7 @@ it('opens the portal when the server lost its source after the last sync', async
   fakeApi.setResponse(REFRESH_ROUTE, { data: buildCase() });
   fakeApi.setResponse('GET /me', { data: USER_WITHOUT_SOURCE });
 
-  await pressButton('Refresh');
+  await pressControl('button', 'Refresh');
 
   expect(await screen.findByRole('heading', { name: 'eCourts website' })).toBeOnTheScreen();
 });
@@ -54,7 +52,7 @@ it('opens the portal when the server lost its source after the last sync', async
 it('says that a page was not recognised', async () => {
   const { fakeApi } = await openCase({ user: USER_WITHOUT_SOURCE });
   fakeApi.setResponse(REFRESH_ROUTE, { status: 422, data: { code: 'page_not_recognized', detail: 'Peshi could not read this eCourts page.' } });
-  await pressButton('Refresh');
+  await pressControl('button', 'Refresh');
 
   await postMessage(RESULT_MESSAGE);
 
@@ -63,7 +61,7 @@ it('says that a page was not recognised', async () => {
 
 it('sends the same page again after a network error, without another CAPTCHA', async () => {
   const { fakeApi } = await openCase({ user: USER_WITHOUT_SOURCE });
-  await pressButton('Refresh');
+  await pressControl('button', 'Refresh');
   await postMessage(RESULT_MESSAGE);
   const retryButton = await screen.findByText('Retry');
   fakeApi.setResponse(REFRESH_ROUTE, { data: buildCase() });
@@ -76,7 +74,7 @@ it('sends the same page again after a network error, without another CAPTCHA', a
 it('returns to Add case with its usual error when the portal does not know the CNR', async () => {
   const { fakeApi } = await renderApp({ user: USER_WITHOUT_SOURCE, device: createFakeDevice({ views: { WebView: FakeWebView } }) });
   fakeApi.setResponse('POST /cases/preview', { status: 404, data: { code: 'cnr_not_found' } });
-  await pressButton('Add case by CNR');
+  await pressControl('button', 'Add case by CNR');
   fireEvent.changeText(await screen.findByLabelText('CNR number'), 'KAZZ010004482022');
 
   await postMessage({ ...RESULT_MESSAGE, pageHtml: 'This Case Code does not exists' });

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildUser } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { pressControl, renderApp } from '../../../test/renderApp';
 
 const openSettings = async (userFields) => {
   const result = await renderApp({ user: buildUser(userFields) });
-  await act(async () => fireEvent.press(screen.getByRole('tab', { name: 'Settings' })));
+  await pressControl('tab', 'Settings');
   return result;
 };
 

@@ -13,7 +13,7 @@ const openShareTab = async () => {
 };
 
 const enterEmail = async (email) => {
-  fireEvent.press(screen.getByRole('button', { name: 'Share with an advocate' }));
+  await pressControl('button', 'Share with an advocate');
   fireEvent.changeText(await screen.findByLabelText('Advocate’s email'), email);
 };
 
@@ -31,7 +31,7 @@ describe('ShareTab', () => {
     await openShareTab();
     await enterEmail('Meera@example.com');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+    await pressControl('button', 'Share');
 
     expect(await screen.findByText('This is your own email. Enter the other advocate’s.')).toBeOnTheScreen();
   });
@@ -40,7 +40,7 @@ describe('ShareTab', () => {
     await openShareTab();
     await enterEmail('farah@example.com');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Share' }));
+    await pressControl('button', 'Share');
 
     await screen.findByText('Offline. Check your connection and try again.');
     expect(screen.getByDisplayValue('farah@example.com')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe('ShareTab', () => {
     await openShareTab();
     await enterEmail('farah@');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await pressControl('button', 'Close');
 
     expect(await screen.findByRole('heading', { name: 'Close without sharing?' })).toBeOnTheScreen();
   });
