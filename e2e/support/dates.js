@@ -6,4 +6,6 @@ const getDateFromToday = (dayCount) => new Date(Date.now() + dayCount * DAY_MS).
 /** "Mon, 11 Jan 2027" */
 const formatDate = (date) => new Date(date).toUTCString().slice(0, 16).replace(', 0', ', ');
 
-module.exports = { formatDate, getDateFromToday };
+const getMsUntilMidnight = () => Date.parse(`${getDateFromToday(1)}T00:00:00+05:30`) - Date.now();
+
+module.exports = { formatDate, getDateFromToday, getMsUntilMidnight };
