@@ -1,12 +1,8 @@
 const { formatDate, getDateFromToday } = require('./support/dates');
+const { enterCnr } = require('./support/forms');
 const { openApp, pressButton, setOffline } = require('./support/preview');
 const { createCourtRecord, generateCnr, updateCourtRecord } = require('./support/server');
 const { expect, test } = require('./support/test');
-
-const enterCnr = async (phone, cnr) => {
-  await phone.getByRole('button', { name: 'Add case' }).click();
-  await phone.getByRole('textbox', { name: 'CNR number' }).fill(cnr);
-};
 
 test('a CNR of 15 characters disables Save and shows a validation message', async ({ page, phone, advocate }) => {
   await openApp(page, advocate);
@@ -56,7 +52,7 @@ test('a CNR saved while eCourts is down is fetched by a later Refresh', async ({
   await enterCnr(phone, cnr);
   await expect(phone.getByText('You can save the CNR now.')).toBeVisible();
   await pressButton(phone, 'Save');
-  await expect.poll(async () => (await advocate.sendRequest('GET', '/cases')).cases[0]?.syncState).toBe('error');
+  await expect.poll(async () => (await advocate.listCases())[0]?.syncState).toBe('error');
 
   await updateCourtRecord(cnr, { failure: null });
   await pressButton(phone, 'Refresh');

@@ -6,8 +6,6 @@ const { expect, test } = require('./support/test');
 
 const MANUAL_CASE_FIELDS = { 'Case type': 'Arb.', Number: '7', Year: '2026', Court: 'Sole Arbitrator', Petitioner: 'Nandi Agencies' };
 
-const listServerCases = async (advocate) => (await advocate.sendRequest('GET', '/cases')).cases;
-
 const addClient = async (phone) => {
   await openTab(phone, 'Clients');
   await pressButton(phone, 'Add client');
@@ -31,7 +29,7 @@ test('manual cases added offline reach the server with their dates', async ({ pa
   await setOffline(page, false);
 
   const getDatesByNumber = async () =>
-    Object.fromEntries((await listServerCases(advocate)).map((courtCase) => [courtCase.caseNumber, courtCase.effectiveNextHearing]));
+    Object.fromEntries((await advocate.listCases()).map((courtCase) => [courtCase.caseNumber, courtCase.effectiveNextHearing]));
   await expect.poll(getDatesByNumber).toEqual({ 7: nextDate, 8: null });
 });
 
@@ -43,7 +41,7 @@ test('a manual case can be marked disposed', async ({ page, phone, advocate }) =
 
   await chooseMenuItem(phone, 'Case menu', 'Mark disposed');
 
-  await expect.poll(() => listServerCases(advocate)).toMatchObject([{ status: 'disposed' }]);
+  await expect.poll(() => advocate.listCases()).toMatchObject([{ status: 'disposed' }]);
 });
 
 test('linking a CNR to a manual case keeps its client', async ({ page, phone, advocate }) => {
@@ -59,7 +57,7 @@ test('linking a CNR to a manual case keeps its client', async ({ page, phone, ad
   await expect(phone.getByText('On record')).toBeVisible();
   await pressButton(phone, 'Link CNR');
 
-  await expect.poll(() => listServerCases(advocate)).toMatchObject([{ cnr, caseNumber: '448', clients: [{ mobile: '9000000042' }] }]);
+  await expect.poll(() => advocate.listCases()).toMatchObject([{ cnr, caseNumber: '448', clients: [{ mobile: '9000000042' }] }]);
 });
 
 test('a file number saved from the unsaved-changes prompt is searchable offline', async ({ page, phone, advocate }) => {

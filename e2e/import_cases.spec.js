@@ -11,7 +11,7 @@ test('an export of the eCourts app shows its counts first, and its cases are usa
 
   await chooseImportFile(phone, buildMyCasesFile([buildEntry(), buildEntry({ cino: 'KAMS02' }), buildEntry({ reg_no: 7, disp_name: 'DECREED' })]));
   await expect(phone.getByText('Row 2 · KAMS02')).toBeVisible();
-  expect((await advocate.sendRequest('GET', '/cases')).cases).toEqual([]);
+  expect(await advocate.listCases()).toEqual([]);
   await pressButton(phone, 'Import 2 cases');
   await pressButton(phone, 'See my cases');
   await openCase(phone, 'O.S. 448/2022');
@@ -77,5 +77,5 @@ test('the exported spreadsheet imports into another account', async ({ page, pho
 
   await expect(secondPhone.getByRole('heading', { name: '1 case imported' })).toBeVisible();
   await expect(secondPhone.getByLabel('Rejected: 0')).toBeVisible();
-  expect((await colleague.sendRequest('GET', '/cases')).cases).toMatchObject([{ cnr }]);
+  expect(await colleague.listCases()).toMatchObject([{ cnr }]);
 });

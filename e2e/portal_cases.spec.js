@@ -1,13 +1,9 @@
 const { formatDate, getDateFromToday } = require('./support/dates');
+const { enterCnr } = require('./support/forms');
 const { addCnr, addFetchedCase, createRecordWithHistory, getPortal, submitCaptcha, test } = require('./support/portal');
 const { openApp, openCase, pressButton } = require('./support/preview');
 const { createCourtRecord, updateCourtRecord } = require('./support/server');
 const { expect } = require('./support/test');
-
-const enterCnr = async (phone, cnr) => {
-  await phone.getByRole('button', { name: 'Add case by CNR' }).click();
-  await phone.getByRole('textbox', { name: 'CNR number' }).fill(cnr);
-};
 
 test('a case is added through the portal, refreshed to a new date, and its business read', async ({ page, phone, advocate }) => {
   const cnr = await createRecordWithHistory({ '2024-06-03': 'Summons served.', '2024-08-05': 'Issues framed.', '2024-11-26': 'PW1 examined.' });

@@ -1,6 +1,6 @@
 const { formatDate, getDateFromToday } = require('./support/dates');
-const { getCaseRows, openApp, openTab, pressButton, setOffline } = require('./support/preview');
-const { getNotificationBanner, getPanelItems, openRegisteredApp, setPermission } = require('./support/reminders');
+const { getCaseRows, getPanelItems, openApp, openTab, pressButton, setOffline } = require('./support/preview');
+const { getNotificationBanner, openRegisteredApp, setPermission } = require('./support/reminders');
 const { runJob, updateCourtRecord } = require('./support/server');
 const { expect, test } = require('./support/test');
 

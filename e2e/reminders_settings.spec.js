@@ -1,6 +1,5 @@
 const { getDateFromToday } = require('./support/dates');
-const { openApp, openTab, pressButton, setOffline } = require('./support/preview');
-const { getPanelItems } = require('./support/reminders');
+const { getPanelItems, openApp, openTab, pressButton, setOffline } = require('./support/preview');
 const { callApi } = require('./support/server');
 const { expect, test } = require('./support/test');
 

@@ -1,17 +1,12 @@
 const { getDateFromToday } = require('../support/dates');
 const { chooseDirectoryOption, chooseSeniorCivilEstablishment, openCourtPicker } = require('../support/documents');
+const { pickDate } = require('../support/forms');
 const { chooseMenuItem, getCaseRows, openApp, openTab, pressButton, setOffline } = require('../support/preview');
 const { expect, test } = require('../support/test');
 const { captureScreen, getSeededAdvocate } = require('./capture');
 
 const SOURCE_FAILURE = { status: 502, json: { code: 'source_unavailable', detail: 'eCourts is not responding. Try again in a while.' } };
 const DISTANT_SUNDAY = '2040-01-01';
-
-const pickDate = async (phone, label, date) => {
-  await phone.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
-  await phone.getByLabel('Selected date').fill(date);
-  await pressButton(phone, 'OK');
-};
 
 test('personal cause list', async ({ page, phone }) => {
   await openApp(page, await getSeededAdvocate());

@@ -1,15 +1,13 @@
 const fs = require('node:fs/promises');
 const { readPdfPages, readSpreadsheet } = require('../../app/test/readDocuments');
-const { openTab, pressButton } = require('./preview');
+const { getPanelItems, openTab, pressButton } = require('./preview');
 
 /** Open API fields of two parties whose names look like HTML and like a formula. */
 const MARKUP_PARTIES = { pet_name: '<img src=x onerror=alert(1)>', res_name: '=1+1' };
 
-const getSharedItems = (page) => page.getByTestId('panel').getByRole('list', { name: 'Sent to other apps' });
-
 /** Waits for the app to share a file whose name matches `namePattern`, and returns its bytes. */
 const downloadSharedFile = async (page, namePattern) => {
-  const link = getSharedItems(page).getByRole('link', { name: namePattern });
+  const link = getPanelItems(page, 'Sent to other apps').getByRole('link', { name: namePattern });
   await link.waitFor({ timeout: 60_000 });
   const [download] = await Promise.all([page.waitForEvent('download'), link.click()]);
   return fs.readFile(await download.path());

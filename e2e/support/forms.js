@@ -7,9 +7,15 @@ const fillFields = async (phone, textByLabel) => {
 
 /** Chooses `date` in the date field that has `label`. */
 const pickDate = async (phone, label, date) => {
-  await phone.getByRole('button', { name: `${label}:` }).click();
+  await phone.getByRole('button', { name: new RegExp(`^${label}:`) }).click();
   await phone.getByLabel('Selected date').fill(date);
   await pressButton(phone, 'OK');
 };
 
-module.exports = { fillFields, pickDate };
+/** Opens Add case from the case list, and types `cnr`. */
+const enterCnr = async (phone, cnr) => {
+  await phone.getByRole('button', { name: 'Add case' }).click();
+  await fillFields(phone, { 'CNR number': cnr });
+};
+
+module.exports = { enterCnr, fillFields, pickDate };

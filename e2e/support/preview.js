@@ -17,6 +17,8 @@ const setPanelOption = async (page, name, isChecked) => {
   if ((await checkbox.isChecked()) !== isChecked) await checkbox.dispatchEvent('click');
 };
 
+const getPanelItems = (page, listName) => page.getByTestId('panel').getByRole('list', { name: listName }).getByRole('listitem');
+
 const setOffline = (page, isOffline) => setPanelOption(page, 'Offline', isOffline);
 
 const pressButton = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
@@ -36,4 +38,4 @@ const openCase = async (phone, text) => {
   await expect(phone.getByRole('button', { name: 'Case menu' })).toBeVisible();
 };
 
-module.exports = { chooseMenuItem, getCaseRows, getPhone, openApp, openCase, openTab, pressButton, setOffline, setPanelOption };
+module.exports = { chooseMenuItem, getCaseRows, getPanelItems, getPhone, openApp, openCase, openTab, pressButton, setOffline, setPanelOption };

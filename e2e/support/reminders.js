@@ -8,6 +8,4 @@ const openRegisteredApp = (page, advocate) => Promise.all([page.waitForResponse(
 
 const getNotificationBanner = (page) => page.getByTestId('notification-banner');
 
-const getPanelItems = (page, listName) => page.getByTestId('panel').getByRole('list', { name: listName }).getByRole('listitem');
-
-module.exports = { getNotificationBanner, getPanelItems, openRegisteredApp, setPermission };
+module.exports = { getNotificationBanner, openRegisteredApp, setPermission };

@@ -74,6 +74,7 @@ const signInToApi = async (email = generateEmail()) => {
     sendRequest,
     /** Creates a court record from `recordFields` and adds it to this account. Returns the case. */
     addCase: async (recordFields) => sendRequest('POST', '/cases', { id: randomUUID(), cnr: await createCourtRecord(recordFields) }),
+    listCases: async () => (await sendRequest('GET', '/cases')).cases,
     getCase: (caseId) => sendRequest('GET', `/cases/${caseId}`),
   };
 };
