@@ -7,7 +7,7 @@ import { createFakeDevice } from '../../test/fakeDevice';
 import { createFakeCalendar, createFakePushGateway } from '../../test/fakeReminders';
 import { renderSignedIn } from '../../test/renderSignedIn';
 import { syncInBackground } from '../state/backgroundSync';
-import { restoreAccount } from '../state/session';
+import { restoreAccount } from '../state/sessionLifecycle';
 import { addDays, getToday } from '../utils/dates';
 import { refreshCase } from './cases';
 import { refreshReminders, stopReminders, waitForReminders } from './reminders';
