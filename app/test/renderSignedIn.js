@@ -2,7 +2,7 @@ import { afterEach } from '@jest/globals';
 import { act, render } from '@testing-library/react-native';
 import axios from 'axios';
 import { createStore, Provider } from 'jotai';
-import { stopReminders } from '../src/services/reminders';
+import { stopReminders } from '../src/services/reminders/reminders';
 import { DeviceContext } from '../src/state/device';
 import { useAccount, useSession, useSessionActions, useUser } from '../src/state/session';
 import { buildUser } from './factories';

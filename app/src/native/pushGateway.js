@@ -32,7 +32,7 @@ const getPermission = async () => {
   return hasAsked ? 'denied' : 'undetermined';
 };
 
-/** The PushGateway. There is no push vendor: `services/pushes.js` reads each push from the server and displays it. */
+/** The PushGateway. There is no push vendor: `services/reminders/pushes.js` reads each push from the server and displays it. */
 export const pushGateway = {
   /** Resolves to "granted", "denied" or "undetermined". */
   permission: getPermission,

@@ -9,7 +9,7 @@ import { pickFields } from '../utils/objects';
 import { buildAdjournmentMutation } from './adjournments';
 import { listUnsentMutations, sendCaseRequest } from './caseRequests';
 import { commitEdit, editCase, enqueueEdit, enqueueMutation, readOwnCase } from './edits';
-import { runWithoutCaseBanner } from './reminders';
+import { runWithoutCaseBanner } from './reminders/reminders';
 
 /** The user already has the CNR as the case `caseId`. */
 export class DuplicateCnrError extends Error {

@@ -2,9 +2,9 @@ import { postSignInCode, postSignInCodeRequest, postSignOut } from '../api/auth'
 import { createApiClient } from '../api/client';
 import { getAccountDirectory } from '../utils/filePaths';
 import { clearRetainedAccount, resolveStorageId, saveRetainedAccount } from './accountStorage';
-import { removeCalendar } from './calendarSync';
-import { removeNotifications } from './pushes';
-import { waitForReminders } from './reminders';
+import { removeCalendar } from './reminders/calendarSync';
+import { removeNotifications } from './reminders/pushes';
+import { waitForReminders } from './reminders/reminders';
 
 const SESSION_KEY = 'session';
 const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';

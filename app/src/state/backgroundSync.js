@@ -1,4 +1,4 @@
-import { refreshReminders, waitForReminders } from '../services/reminders';
+import { refreshReminders, waitForReminders } from '../services/reminders/reminders';
 import { restoreAccount } from './sessionLifecycle';
 
 /** The work of one background fetch. It shares the session in the app's jotai `store`, so that an account never has two sync engines. */

@@ -2,7 +2,7 @@ import { atom } from 'jotai';
 import { deleteUser } from '../api/user';
 import { getUser } from '../database/user';
 import { closeAccount, openAccount } from '../services/account';
-import { startReminders } from '../services/reminders';
+import { startReminders } from '../services/reminders/reminders';
 import { expireSession, loadExpiredEmail, loadSession, removeAccountFromDevice, revokeSignedOutTokens, saveSession } from '../services/session';
 import { addSyncTriggers } from '../sync/syncTriggers';
 

@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import Button from '../../components/Button';
 import ErrorBanner from '../../components/ErrorBanner';
+import NextDatePicker from '../../components/NextDatePicker';
 import Sheet from '../../components/Sheet';
+import SundayWarning from '../../components/SundayWarning';
 import { moveDay } from '../../services/adjournments';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
@@ -9,8 +11,6 @@ import { useFormAction } from '../../state/useAction';
 import { useToday } from '../../state/useToday';
 import { formatDate, formatNearDate } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import NextDatePicker from '../NextDate/NextDatePicker';
-import SundayWarning from '../NextDate/SundayWarning';
 
 /** Moves `caseIds` from `date` to the day that the user chooses, and then closes with true. */
 const MoveDaySheet = ({ date, caseIds, onClose }) => {

@@ -1,5 +1,5 @@
+import CaseLoader from '../../components/CaseLoader';
 import CaseDetail from './CaseDetail';
-import CaseLoader from './CaseLoader';
 
 const CaseDetailScreen = ({ route }) => (
   <CaseLoader key={route.params.caseId} caseId={route.params.caseId}>

@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment } from 'react';
 import Card from '../../components/Card';
+import CaseLoader from '../../components/CaseLoader';
 import DetailRow from '../../components/DetailRow';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
@@ -8,7 +9,6 @@ import ScrollBody from '../../components/ScrollBody';
 import SectionHeading from '../../components/SectionHeading';
 import StackHeader from '../../components/StackHeader';
 import { buildCaseFieldSections } from './caseFieldSections';
-import CaseLoader from './CaseLoader';
 
 const CaseFieldsScreen = ({ navigation, route }) => (
   <CaseLoader caseId={route.params.caseId}>

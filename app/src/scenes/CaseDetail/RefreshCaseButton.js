@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import IconButton from '../../components/IconButton';
-import { useCaseRefresh } from './useCaseRefresh';
+import { useCaseRefresh } from '../../components/useCaseRefresh';
 
 const RefreshCaseButton = ({ courtCase }) => {
   const refresh = useCaseRefresh(courtCase);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import CasePreviewCard from '../../components/CasePreviewCard';
 import CnrField from '../../components/CnrField';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
@@ -10,8 +11,7 @@ import { linkCnr } from '../../services/cases';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useAction } from '../../state/useAction';
-import CasePreviewCard from '../Cases/CasePreviewCard';
-import { useCnrLookup } from '../Cases/useCnrLookup';
+import { useCnrLookup } from '../../state/useCnrLookup';
 
 const LOOKUP_ERRORS = {
   notFound: 'No case found for this CNR',

@@ -7,12 +7,12 @@ import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import ScrollBody from '../../components/ScrollBody';
 import StackHeader from '../../components/StackHeader';
-import { addCaseFromLookup } from '../../services/portal';
+import { addCaseFromLookup } from '../../services/portal/portal';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useFormAction } from '../../state/useAction';
+import { useCnrLookup } from '../../state/useCnrLookup';
 import CnrLookupResult from './CnrLookupResult';
-import { useCnrLookup } from './useCnrLookup';
 
 const SAVABLE_STATUSES = ['loading', 'found', 'offline', 'needsPortal', 'failed'];
 

@@ -2,10 +2,10 @@ import Globe from 'lucide-react-native/icons/globe';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
+import CasePreviewCard from '../../components/CasePreviewCard';
 import ErrorBanner from '../../components/ErrorBanner';
 import ListRow from '../../components/ListRow';
 import Spinner from '../../components/Spinner';
-import CasePreviewCard from './CasePreviewCard';
 
 const CnrLookupResult = ({ lookup, onOpenPortal }) => {
   switch (lookup.status) {

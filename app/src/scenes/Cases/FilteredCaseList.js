@@ -12,9 +12,9 @@ import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { usePagedLimit } from '../../state/usePagedLimit';
 import { useToday } from '../../state/useToday';
 import AwaitedCaseRow from '../Agenda/AwaitedCaseRow';
-import DateCheckButton from '../Portal/DateCheckButton';
 import CaseRow from './CaseRow';
 import { insertSectionHeadings } from './caseSections';
+import DateCheckButton from './DateCheckButton';
 
 const EMPTY_STATES = {
   pending: { icon: BriefcaseBusiness, title: 'No pending cases', message: 'Every case here has been disposed of.' },

@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect } from 'react';
 import Banner from '../../components/Banner';
 import { hasCases } from '../../database/caseList';
-import { refreshReminders } from '../../services/reminders';
+import { refreshReminders } from '../../services/reminders/reminders';
 import { useDevice } from '../../state/device';
 import { useAccount } from '../../state/session';
 import { useAction } from '../../state/useAction';

@@ -1,4 +1,4 @@
-import CaseLoader from '../CaseDetail/CaseLoader';
+import CaseLoader from '../../components/CaseLoader';
 import ClientForm from './ClientForm';
 
 const ClientEditScreen = ({ route }) => {

@@ -1,10 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
+import FileFrame from '../../components/FileFrame';
 import { ATTACHMENT_TABLES, findAttachment } from '../../database/attachments';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import AttachmentViewer from './AttachmentViewer';
-import FileFrame from './FileFrame';
 
 const AttachmentScreen = ({ route }) => {
   const { data: attachment, error, refetch } = useDatabaseQuery(findAttachment, route.params, ATTACHMENT_TABLES);

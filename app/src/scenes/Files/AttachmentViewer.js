@@ -1,16 +1,16 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Button from '../../components/Button';
+import DownloadState from '../../components/DownloadState';
 import EmptyState from '../../components/EmptyState';
+import FileFrame from '../../components/FileFrame';
+import PdfReader from '../../components/PdfReader';
 import { loadAttachment } from '../../services/attachments';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useLocalFile } from '../../state/useLocalFile';
 import { formatFileSize } from '../../utils/fileSize';
 import { isImageMime, PDF_MIME } from '../../utils/fileTypes';
-import DownloadState from './DownloadState';
-import FileFrame from './FileFrame';
 import ImageViewer from './ImageViewer';
-import PdfReader from './PdfReader';
 
 const AttachmentViewer = ({ attachment }) => {
   const { id, name, mime, sizeBytes } = attachment;

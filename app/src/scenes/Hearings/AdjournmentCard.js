@@ -3,9 +3,9 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import AppText from '../../components/AppText';
 import LinkButton from '../../components/LinkButton';
 import Stack from '../../components/Stack';
+import { useAdjournmentRemoval } from '../../components/useAdjournmentRemoval';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
-import { useAdjournmentRemoval } from '../NextDate/useAdjournmentRemoval';
 import TimelineCard from './TimelineCard';
 
 const STATUS_LABELS = { confirmed: 'eCourts agrees', replaced: 'eCourts date used instead' };

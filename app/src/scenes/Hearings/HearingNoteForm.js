@@ -8,6 +8,7 @@ import Button from '../../components/Button';
 import CompactHeader from '../../components/CompactHeader';
 import ErrorBanner from '../../components/ErrorBanner';
 import IconButton from '../../components/IconButton';
+import NoteField from '../../components/NoteField';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import { useConfirm } from '../../components/useConfirm';
@@ -16,12 +17,11 @@ import { deleteNote, getNote, saveNote } from '../../services/notes';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useAction, useFormAction } from '../../state/useAction';
+import { useNoteDraft } from '../../state/useNoteDraft';
 import { formatCaseNumber, formatCaseTitle } from '../../utils/caseText';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import { NOTE_TEXT_SCHEMA } from '../../utils/textSchemas';
-import NoteField from './NoteField';
-import { useNoteDraft } from './useNoteDraft';
 
 const NOTE_SCHEMA = object({ noteText: NOTE_TEXT_SCHEMA });
 

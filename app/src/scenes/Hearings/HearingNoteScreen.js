@@ -1,10 +1,10 @@
+import CaseLoader from '../../components/CaseLoader';
 import CompactHeader from '../../components/CompactHeader';
 import ErrorState from '../../components/ErrorState';
 import Screen from '../../components/Screen';
 import SkeletonRows from '../../components/SkeletonRows';
 import { listNoteDrafts } from '../../database/noteDrafts';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
-import CaseLoader from '../CaseDetail/CaseLoader';
 import HearingNoteForm from './HearingNoteForm';
 
 const HearingNoteScreen = ({ route }) => {

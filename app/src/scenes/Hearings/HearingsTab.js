@@ -5,8 +5,8 @@ import { useBottomInset } from '../../components/useBottomInset';
 import { listNoteDrafts } from '../../database/noteDrafts';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { useToday } from '../../state/useToday';
-import MissingHistoryButton from '../Portal/MissingHistoryButton';
 import HearingEntry from './HearingEntry';
+import MissingHistoryButton from './MissingHistoryButton';
 import { buildTimeline } from './timeline';
 import TodayNoteButton from './TodayNoteButton';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import Button from '../../components/Button';
+import DownloadState from '../../components/DownloadState';
 import EmptyState from '../../components/EmptyState';
-import DownloadState from '../Files/DownloadState';
-import OrderNotUploaded from '../Portal/OrderNotUploaded';
+import OrderNotUploaded from '../../components/OrderNotUploaded';
 
 const SOURCE_ERROR_CODES = ['source_not_configured', 'source_unavailable', 'too_many_fetches'];
 

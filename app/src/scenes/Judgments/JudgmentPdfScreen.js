@@ -1,8 +1,8 @@
 import Gavel from 'lucide-react-native/icons/gavel';
+import CaseLoader from '../../components/CaseLoader';
 import EmptyState from '../../components/EmptyState';
+import FileFrame from '../../components/FileFrame';
 import { formatCaseNumber } from '../../utils/caseText';
-import CaseLoader from '../CaseDetail/CaseLoader';
-import FileFrame from '../Files/FileFrame';
 import JudgmentViewer from './JudgmentViewer';
 
 const JudgmentPdfScreen = ({ route }) => {

@@ -1,6 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import FileFrame from '../../components/FileFrame';
+import PdfReader from '../../components/PdfReader';
 import { discardJudgmentPdf, loadJudgmentPdf } from '../../services/judgments';
 import { useAccount } from '../../state/session';
 import { useAction } from '../../state/useAction';
@@ -9,8 +11,6 @@ import { formatCaseNumber } from '../../utils/caseText';
 import { formatShortDate } from '../../utils/dates';
 import { PDF_MIME } from '../../utils/fileTypes';
 import { joinParts } from '../../utils/text';
-import FileFrame from '../Files/FileFrame';
-import PdfReader from '../Files/PdfReader';
 import JudgmentDownloadState from './JudgmentDownloadState';
 import { JUDGMENT_KINDS } from './judgmentKinds';
 

@@ -7,25 +7,25 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import ErrorBanner from '../../components/ErrorBanner';
+import NextDatePicker from '../../components/NextDatePicker';
+import NoteField from '../../components/NoteField';
 import Sheet from '../../components/Sheet';
+import SundayWarning from '../../components/SundayWarning';
+import { useAdjournmentRemoval } from '../../components/useAdjournmentRemoval';
 import { UNSAVED_CHANGES_DIALOG } from '../../components/useUnsavedChangesPrompt';
 import { saveAdjournment } from '../../services/adjournments';
 import { useOpenOverlay } from '../../state/overlays';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useFormAction } from '../../state/useAction';
+import { useNoteDraft } from '../../state/useNoteDraft';
 import { useToday } from '../../state/useToday';
 import { formatCaseNumber } from '../../utils/caseText';
 import { formatDate, formatNearDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import { LINE_SCHEMA, NOTE_TEXT_SCHEMA } from '../../utils/textSchemas';
-import NoteField from '../Hearings/NoteField';
-import { useNoteDraft } from '../Hearings/useNoteDraft';
 import { describeNextDateEntry, formatDayName } from './nextDateEntry';
-import NextDatePicker from './NextDatePicker';
 import PurposeField from './PurposeField';
-import SundayWarning from './SundayWarning';
-import { useAdjournmentRemoval } from './useAdjournmentRemoval';
 
 const NEXT_DATE_SCHEMA = object({
   nextDate: string().required('Choose the next date in the calendar.'),

@@ -1,8 +1,8 @@
-import { fetchAllBusiness } from '../../services/portal';
+import CaseLoader from '../../components/CaseLoader';
+import { fetchAllBusiness } from '../../services/portal/portal';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { formatCount } from '../../utils/text';
-import CaseLoader from '../CaseDetail/CaseLoader';
 import PortalCaseScreen from './PortalCaseScreen';
 
 const PortalBusinessScreen = ({ navigation, route }) => {

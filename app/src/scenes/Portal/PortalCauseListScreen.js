@@ -1,4 +1,4 @@
-import { readCauseListHtml } from '../../services/portal';
+import { readCauseListHtml } from '../../services/portal/portal';
 import PortalScreen from './PortalScreen';
 
 const PortalCauseListScreen = ({ navigation }) => (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import Button from '../../components/Button';
 import ScreenFooter from '../../components/ScreenFooter';
 import { listCasesByIds } from '../../database/caseList';
-import { refreshFromPortal } from '../../services/portal';
+import { refreshFromPortal } from '../../services/portal/portal';
 import { useAccount } from '../../state/session';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { useToday } from '../../state/useToday';

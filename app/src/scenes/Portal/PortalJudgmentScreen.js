@@ -1,6 +1,6 @@
-import { fetchPortalJudgment } from '../../services/portalJudgment';
+import CaseLoader from '../../components/CaseLoader';
+import { fetchPortalJudgment } from '../../services/portal/portalJudgment';
 import { useAccount } from '../../state/session';
-import CaseLoader from '../CaseDetail/CaseLoader';
 import PortalCaseScreen from './PortalCaseScreen';
 
 const PortalJudgmentScreen = ({ navigation, route }) => {

@@ -1,4 +1,4 @@
-import { previewPortalCase } from '../../services/portal';
+import { previewPortalCase } from '../../services/portal/portal';
 import { useAccount } from '../../state/session';
 import PortalScreen from './PortalScreen';
 

@@ -7,7 +7,7 @@ import EmptyState from '../../components/EmptyState';
 import ProgressBar from '../../components/ProgressBar';
 import Spinner from '../../components/Spinner';
 import Stack from '../../components/Stack';
-import { REQUEST_INTERVAL_MS } from '../../services/portalPage';
+import { REQUEST_INTERVAL_MS } from '../../services/portal/portalPage';
 import { formatCount } from '../../utils/text';
 
 const STEP_TITLES = { record: 'Reading the page', latestBusiness: 'Getting the latest business', order: 'Getting the order' };

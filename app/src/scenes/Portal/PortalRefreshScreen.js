@@ -1,8 +1,8 @@
-import { refreshFromPortal } from '../../services/portal';
+import CaseLoader from '../../components/CaseLoader';
+import { refreshFromPortal } from '../../services/portal/portal';
 import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
-import CaseLoader from '../CaseDetail/CaseLoader';
-import { describeRefreshResult } from '../CaseDetail/refreshResult';
+import { describeRefreshResult } from '../../utils/refreshResult';
 import PortalCaseScreen from './PortalCaseScreen';
 
 const PortalRefreshScreen = ({ navigation, route }) => {

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
+import OrderNotUploaded from '../../components/OrderNotUploaded';
 import SkeletonRows from '../../components/SkeletonRows';
 import Stack from '../../components/Stack';
 import { useDevice } from '../../state/device';
 import { buildPortalScript } from '../../utils/portalScript';
-import OrderNotUploaded from './OrderNotUploaded';
 import PortalNotice from './PortalNotice';
 import PortalProgress from './PortalProgress';
 import PortalUnreachable from './PortalUnreachable';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { createPortalPage } from '../../services/portalPage';
+import { createPortalPage } from '../../services/portal/portalPage';
 import { useFormAction } from '../../state/useAction';
 import { PortalError } from '../../utils/PortalError';
 import { parsePortalMessage } from '../../utils/portalMessages';

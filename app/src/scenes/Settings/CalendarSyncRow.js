@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import Banner from '../../components/Banner';
 import ListRow from '../../components/ListRow';
 import ToggleSwitch from '../../components/ToggleSwitch';
-import { refreshCalendar } from '../../services/reminders';
+import { refreshCalendar } from '../../services/reminders/reminders';
 import { useDevice } from '../../state/device';
 import { useAccount, useUpdateUser, useUser } from '../../state/session';
 import { useAction } from '../../state/useAction';

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
-import AppText from '../../components/AppText';
-import { isSunday } from '../../utils/dates';
+import { isSunday } from '../utils/dates';
+import AppText from './AppText';
 
 /** Courts rarely sit on a Sunday, so that choice is usually a tap on the wrong cell. It renders nothing for another `date`. */
 const SundayWarning = ({ date }) => {

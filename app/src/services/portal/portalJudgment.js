@@ -1,6 +1,6 @@
-import { PortalError } from '../utils/PortalError';
-import { previewCase } from './cases';
-import { saveJudgmentPdf } from './judgments';
+import { PortalError } from '../../utils/PortalError';
+import { previewCase } from '../cases';
+import { saveJudgmentPdf } from '../judgments';
 import { saveCasePage } from './portal';
 
 export const fetchPortalJudgment = async (account, { courtCase, judgmentId, visit }) => {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import Button from '../../components/Button';
-import CompactHeader from '../../components/CompactHeader';
-import EmptyState from '../../components/EmptyState';
-import ErrorState from '../../components/ErrorState';
-import Screen from '../../components/Screen';
-import SkeletonRows from '../../components/SkeletonRows';
-import { getCase } from '../../database/cases';
-import { useDatabaseQuery } from '../../state/useDatabaseQuery';
+import { getCase } from '../database/cases';
+import { useDatabaseQuery } from '../state/useDatabaseQuery';
+import Button from './Button';
+import CompactHeader from './CompactHeader';
+import EmptyState from './EmptyState';
+import ErrorState from './ErrorState';
+import Screen from './Screen';
+import SkeletonRows from './SkeletonRows';
 
 /** Renders `children(courtCase)` for a screen about one case, and that screen's loading, failed and removed states. */
 const CaseLoader = ({ caseId, children }) => {

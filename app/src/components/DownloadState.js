@@ -1,11 +1,11 @@
 import Download from 'lucide-react-native/icons/download';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import AppText from '../../components/AppText';
-import EmptyState from '../../components/EmptyState';
-import ErrorState from '../../components/ErrorState';
-import ProgressBar from '../../components/ProgressBar';
-import Spinner from '../../components/Spinner';
-import { useSyncStatus } from '../../state/syncStatus';
+import { useSyncStatus } from '../state/syncStatus';
+import AppText from './AppText';
+import EmptyState from './EmptyState';
+import ErrorState from './ErrorState';
+import ProgressBar from './ProgressBar';
+import Spinner from './Spinner';
 
 /** What a viewer shows until its file is on the phone. `file` is the result of `useLocalFile`. */
 const DownloadState = ({ file: { progress, error, reload } }) => {

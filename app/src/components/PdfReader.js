@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import styled from 'styled-components/native';
-import AppText from '../../components/AppText';
-import { useBottomInset } from '../../components/useBottomInset';
-import { useDevice } from '../../state/device';
+import { useDevice } from '../state/device';
+import AppText from './AppText';
+import { useBottomInset } from './useBottomInset';
 
 /** A zoomable PDF with its page number, or `fallback` if the file at `path` cannot be rendered. */
 const PdfReader = ({ path, fallback }) => {

@@ -1,5 +1,5 @@
-import { formatDate, getToday } from '../../utils/dates';
-import { getUpcomingDate } from '../../utils/effectiveNextHearing';
+import { formatDate, getToday } from './dates';
+import { getUpcomingDate } from './effectiveNextHearing';
 
 /** Returns the toast text for a successful check, which turned `previousCase` into the server's `refreshedCase`. */
 export const describeRefreshResult = (previousCase, refreshedCase, unchangedText = 'Up to date with eCourts.') => {

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import TextField from '../../components/TextField';
-import { formatNoteCounter } from '../../utils/textSchemas';
+import { formatNoteCounter } from '../utils/textSchemas';
+import TextField from './TextField';
 
 /** The input of the form field `noteText`. It has no `maxLength`, which would silently truncate a paste. */
 const NoteField = ({ control, draft, showCounter = false, ...textFieldProps }) => {

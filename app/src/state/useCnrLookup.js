@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { findOwnCaseByCnr } from '../../database/cases';
-import { previewCase } from '../../services/cases';
-import { useAccount, useUser } from '../../state/session';
-import { useSyncStatus } from '../../state/syncStatus';
-import { isValidCnr } from '../../utils/cnr';
+import { findOwnCaseByCnr } from '../database/cases';
+import { previewCase } from '../services/cases';
+import { isValidCnr } from '../utils/cnr';
+import { useAccount, useUser } from './session';
+import { useSyncStatus } from './syncStatus';
 
 const lookUpCnr = async (account, { cnr, isOnline, hasCourtSource }) => {
   const existingCase = await findOwnCaseByCnr(account.database, { cnr });

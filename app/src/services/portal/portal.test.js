@@ -1,5 +1,5 @@
-import { createTestAccount } from '../../test/account';
-import { buildCase, buildHearing } from '../../test/factories';
+import { createTestAccount } from '../../../test/account';
+import { buildCase, buildHearing } from '../../../test/factories';
 import { fetchAllBusiness, previewPortalCase, refreshFromPortal } from './portal';
 import { fetchPortalJudgment } from './portalJudgment';
 import { createPortalPage } from './portalPage';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useConfirm } from '../../components/useConfirm';
-import { getUser } from '../../database/user';
-import { refreshCase } from '../../services/cases';
-import { useAccount } from '../../state/session';
-import { useToast } from '../../state/toast';
-import { useAction } from '../../state/useAction';
-import { describeRefreshResult } from './refreshResult';
+import { getUser } from '../database/user';
+import { refreshCase } from '../services/cases';
+import { useAccount } from '../state/session';
+import { useToast } from '../state/toast';
+import { useAction } from '../state/useAction';
+import { describeRefreshResult } from '../utils/refreshResult';
+import { useConfirm } from './useConfirm';
 
 const SCOPES = {
   record: { portalRoute: 'PortalRefresh' },

@@ -1,8 +1,8 @@
-import { createTestAccount, storeCases } from '../../test/account';
-import { buildAdjournment, buildCase } from '../../test/factories';
-import { createFakeDevice } from '../../test/fakeDevice';
-import { createFakePushGateway } from '../../test/fakeReminders';
-import { updateUser } from './account';
+import { createTestAccount, storeCases } from '../../../test/account';
+import { buildAdjournment, buildCase } from '../../../test/factories';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { createFakePushGateway } from '../../../test/fakeReminders';
+import { updateUser } from '../account';
 import { displayServerDigest, scheduleDigests } from './digests';
 
 const TODAY_KEY = 'digest:2027-01-11';

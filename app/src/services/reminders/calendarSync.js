@@ -1,9 +1,9 @@
-import { listUpcomingCases } from '../database/agenda';
-import { getUser } from '../database/user';
-import { formatCaseHeadline, formatCourt } from '../utils/caseText';
-import { addDays, getToday } from '../utils/dates';
-import { getUpcomingDate } from '../utils/effectiveNextHearing';
-import { joinParts } from '../utils/text';
+import { listUpcomingCases } from '../../database/agenda';
+import { getUser } from '../../database/user';
+import { formatCaseHeadline, formatCourt } from '../../utils/caseText';
+import { addDays, getToday } from '../../utils/dates';
+import { getUpcomingDate } from '../../utils/effectiveNextHearing';
+import { joinParts } from '../../utils/text';
 
 // Within the years that `calendar.listEvents` covers. An event that it cannot list would be created again on every run.
 const MAX_DAYS_AHEAD = 8 * 365;

@@ -1,11 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, useState } from 'react';
-import AppText from '../../components/AppText';
-import IconButton from '../../components/IconButton';
-import MonthCalendar from '../../components/MonthCalendar';
-import Stack from '../../components/Stack';
-import { addMonths, formatDate, getMonthRange } from '../../utils/dates';
+import { addMonths, formatDate, getMonthRange } from '../utils/dates';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import MonthCalendar from './MonthCalendar';
+import Stack from './Stack';
 
 /** A calendar for choosing a date from `minDate` on. It shows how many cases each day already has. */
 const NextDatePicker = ({ value, minDate, initialMonth, onChange }) => {

@@ -1,8 +1,8 @@
 // A `visit` is a result that the portal shows: `{page, pageHtml, businessDates, reportProgress}`, with `page` from `createPortalPage`.
-import { putBusinessPage } from '../api/business';
-import { resolveCaseId } from '../database/cases';
-import { PortalError } from '../utils/PortalError';
-import { addCaseByCnr, previewCase, refreshCase } from './cases';
+import { putBusinessPage } from '../../api/business';
+import { resolveCaseId } from '../../database/cases';
+import { PortalError } from '../../utils/PortalError';
+import { addCaseByCnr, previewCase, refreshCase } from '../cases';
 import { formatPortalDate } from './portalPage';
 
 /** Returns the distinct dates of the hearings whose business has not been fetched, newest first. */

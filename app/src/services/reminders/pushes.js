@@ -1,4 +1,4 @@
-import { fetchNotifications, postNotificationAcknowledgement, putPushToken } from '../api/notifications';
+import { fetchNotifications, postNotificationAcknowledgement, putPushToken } from '../../api/notifications';
 import { clearDigestHistory, displayServerDigest, isDigest } from './digests';
 
 // The ids of the pushes that are shown but not acknowledged yet, which the server would send again.

@@ -1,9 +1,9 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import CompactHeader from '../../components/CompactHeader';
-import IconButton from '../../components/IconButton';
-import Screen from '../../components/Screen';
-import { useDevice } from '../../state/device';
-import { useAction } from '../../state/useAction';
+import { useDevice } from '../state/device';
+import { useAction } from '../state/useAction';
+import CompactHeader from './CompactHeader';
+import IconButton from './IconButton';
+import Screen from './Screen';
 
 /** The screen around one file. Share is disabled until the file has a `path` on the phone. */
 const FileFrame = ({ title, subtitle, path, mime, children }) => {

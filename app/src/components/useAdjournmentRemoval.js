@@ -1,10 +1,10 @@
-import { useConfirm } from '../../components/useConfirm';
-import { removeAdjournment } from '../../services/adjournments';
-import { useAccount } from '../../state/session';
-import { useToast } from '../../state/toast';
-import { useAction } from '../../state/useAction';
-import { formatDate, getToday } from '../../utils/dates';
-import { getEffectiveNextHearing, getUpcomingDate } from '../../utils/effectiveNextHearing';
+import { removeAdjournment } from '../services/adjournments';
+import { useAccount } from '../state/session';
+import { useToast } from '../state/toast';
+import { useAction } from '../state/useAction';
+import { formatDate, getToday } from '../utils/dates';
+import { getEffectiveNextHearing, getUpcomingDate } from '../utils/effectiveNextHearing';
+import { useConfirm } from './useConfirm';
 
 const describeRemoval = (courtCase, hearingDate) => {
   const adjournments = courtCase.adjournments.filter((adjournment) => adjournment.hearingDate !== hearingDate);

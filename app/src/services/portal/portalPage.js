@@ -1,6 +1,6 @@
-import { formatDate } from '../utils/dates';
-import { PortalError } from '../utils/PortalError';
-import { buildPortalCommand } from '../utils/portalScript';
+import { formatDate } from '../../utils/dates';
+import { PortalError } from '../../utils/PortalError';
+import { buildPortalCommand } from '../../utils/portalScript';
 
 /** The portal publishes no rate limit, so Peshi waits this long between one response and its next request. */
 export const REQUEST_INTERVAL_MS = 5000;

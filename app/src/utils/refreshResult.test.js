@@ -1,4 +1,4 @@
-import { buildCase } from '../../../test/factories';
+import { buildCase } from '../../test/factories';
 import { describeRefreshResult } from './refreshResult';
 
 const PREVIOUS_CASE = buildCase({ isFetched: true, nextHearing: '2099-01-12' });

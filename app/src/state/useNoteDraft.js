@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { getNote, saveNoteDraft } from '../../services/notes';
-import { useAccount } from '../../state/session';
+import { getNote, saveNoteDraft } from '../services/notes';
+import { useAccount } from './session';
 
 const buildInitialDraft = ({ courtCase, hearingDate, drafts }) => {
   const { text } = getNote(courtCase, hearingDate);

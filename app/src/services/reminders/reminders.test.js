@@ -1,17 +1,17 @@
 import { act, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { createStore } from 'jotai';
-import { buildCase, buildUser } from '../../test/factories';
-import { buildCasePage, createFakeApi, NETWORK_FAILURE } from '../../test/fakeApi';
-import { createFakeDevice } from '../../test/fakeDevice';
-import { createFakeCalendar, createFakePushGateway } from '../../test/fakeReminders';
-import { renderSignedIn } from '../../test/renderSignedIn';
-import { syncInBackground } from '../state/backgroundSync';
-import { restoreAccount } from '../state/sessionLifecycle';
-import { addDays, getToday } from '../utils/dates';
-import { refreshCase } from './cases';
+import { buildCase, buildUser } from '../../../test/factories';
+import { buildCasePage, createFakeApi, NETWORK_FAILURE } from '../../../test/fakeApi';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { createFakeCalendar, createFakePushGateway } from '../../../test/fakeReminders';
+import { renderSignedIn } from '../../../test/renderSignedIn';
+import { syncInBackground } from '../../state/backgroundSync';
+import { restoreAccount } from '../../state/sessionLifecycle';
+import { addDays, getToday } from '../../utils/dates';
+import { refreshCase } from '../cases';
+import { saveSession } from '../session';
 import { refreshReminders, stopReminders, waitForReminders } from './reminders';
-import { saveSession } from './session';
 
 const NEXT_DATE = addDays(getToday(), 5);
 const UPCOMING_CASE = buildCase({ nextHearing: NEXT_DATE });

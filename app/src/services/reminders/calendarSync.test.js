@@ -1,11 +1,11 @@
-import { createTestAccount, storeCases } from '../../test/account';
-import { buildAdjournment, buildCase, buildUser } from '../../test/factories';
-import { createFakeDevice } from '../../test/fakeDevice';
-import { createFakeCalendar } from '../../test/fakeReminders';
-import { updateUser } from './account';
+import { createTestAccount, storeCases } from '../../../test/account';
+import { buildAdjournment, buildCase, buildUser } from '../../../test/factories';
+import { createFakeDevice } from '../../../test/fakeDevice';
+import { createFakeCalendar } from '../../../test/fakeReminders';
+import { updateUser } from '../account';
+import { deleteCase } from '../cases';
+import { saveNote } from '../notes';
 import { invalidateCalendarCache, syncCalendar } from './calendarSync';
-import { deleteCase } from './cases';
-import { saveNote } from './notes';
 
 const syncAndListEvents = async (account) => {
   await syncCalendar(account, new AbortController().signal);

@@ -1,14 +1,14 @@
 import styled from 'styled-components/native';
-import AppText from '../../components/AppText';
-import Badge from '../../components/Badge';
-import Card from '../../components/Card';
-import DetailRow from '../../components/DetailRow';
-import Divider from '../../components/Divider';
-import Stack from '../../components/Stack';
-import { useToday } from '../../state/useToday';
-import { formatCaseNumber, formatCourt, formatParties } from '../../utils/caseText';
-import { formatDate, formatShortDate } from '../../utils/dates';
-import { formatCount, joinParts } from '../../utils/text';
+import { useToday } from '../state/useToday';
+import { formatCaseNumber, formatCourt, formatParties } from '../utils/caseText';
+import { formatDate, formatShortDate } from '../utils/dates';
+import { formatCount, joinParts } from '../utils/text';
+import AppText from './AppText';
+import Badge from './Badge';
+import Card from './Card';
+import DetailRow from './DetailRow';
+import Divider from './Divider';
+import Stack from './Stack';
 
 const CasePreviewCard = ({ record }) => {
   const today = useToday();

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import Button from './Button';
+import EmptyState from './EmptyState';
 
 const OrderNotUploaded = ({ onRetry }) => (
   <EmptyState

@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
-import { getUser } from '../database/user';
-import { createLiveConnection } from '../sync/liveConnection';
-import { createTaskQueue } from '../utils/taskQueue';
+import { getUser } from '../../database/user';
+import { createLiveConnection } from '../../sync/liveConnection';
+import { createTaskQueue } from '../../utils/taskQueue';
 import { invalidateCalendarCache, syncCalendar } from './calendarSync';
 import { scheduleDigests } from './digests';
 import { hideCaseBanners, receivePushes, updatePushToken } from './pushes';

@@ -1,9 +1,9 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import styled from 'styled-components/native';
 import Button from '../../components/Button';
-import { listMissingBusinessDates } from '../../services/portal';
+import { useCaseRefresh } from '../../components/useCaseRefresh';
+import { listMissingBusinessDates } from '../../services/portal/portal';
 import { hasNamedParty } from '../../utils/caseText';
-import { useCaseRefresh } from '../CaseDetail/useCaseRefresh';
 
 // An import gives the last hearing's date without the hearing.
 const isHistoryMissing = ({ lastHearingDate, hearings }) => Boolean(lastHearingDate) && !hearings.some(({ date }) => date === lastHearingDate);

@@ -1,10 +1,10 @@
-import { listUpcomingCases } from '../database/agenda';
-import { getUser } from '../database/user';
-import { formatCaseHeadline } from '../utils/caseText';
-import { addDays, getCourtTimestamp, getToday } from '../utils/dates';
-import { isNextDate } from '../utils/effectiveNextHearing';
-import { pickFields } from '../utils/objects';
-import { formatCount } from '../utils/text';
+import { listUpcomingCases } from '../../database/agenda';
+import { getUser } from '../../database/user';
+import { formatCaseHeadline } from '../../utils/caseText';
+import { addDays, getCourtTimestamp, getToday } from '../../utils/dates';
+import { isNextDate } from '../../utils/effectiveNextHearing';
+import { pickFields } from '../../utils/objects';
+import { formatCount } from '../../utils/text';
 
 // iOS keeps 64 scheduled notifications and Android 50.
 const SCHEDULED_DAY_COUNT = 14;
