@@ -4,7 +4,6 @@ import pytest
 from django.contrib.admin.models import CHANGE, LogEntry
 from django.db import connection
 
-from accounts.models import User
 from messaging.automatic import queue_auto_sms
 from messaging.models import MessageLog
 from sync.account_deletion import erase_closed_accounts
