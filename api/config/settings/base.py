@@ -81,7 +81,7 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", 10),
     "timeout": 10,
     # The delay between attempts doubles up to this limit, whose default would prolong an outage by minutes.
-    "reconnect_timeout": 5,
+    "reconnect_timeout": 10,
 }
 
 REDIS_URL = env.str("REDIS_URL")

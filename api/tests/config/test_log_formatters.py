@@ -12,6 +12,7 @@ from config.log_formatters import RedactingFormatter
         ("Bearer eyJhbGc.eyJqdGk.c2ln-_", "Bearer [redacted]"),
         ("url 'http://sms.example.com/send?password=a&text=b'", "url 'http://sms.example.com/send?[redacted]'"),
         ("to=919000000001 or 90000 00002", "to=[redacted] or [redacted]"),
+        ("550 <geetha.m@example.com>: unknown", "550 <[redacted]@example.com>: unknown"),
         ("null value\nDETAIL:  Failing row contains (a note\n\nin two parts).", "null value\nDETAIL:[redacted]"),
         (
             r"IntegrityError('null value\nDETAIL:  Failing row (a note)')",
