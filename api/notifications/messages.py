@@ -35,7 +35,7 @@ def build_summary_message(cases: Sequence[Case], summary_id: int) -> PushMessage
     return PushMessage(
         key=f"summary:{summary_id}",
         title=f"Dates updated in {len(cases)} cases",
-        body=_format_list([f"{format_case_number(case)} · {_format_status(case)}" for case in cases]),
+        body=_format_list([f"{format_case_number(case)} · {_format_change(case)}" for case in cases]),
     )
 
 
@@ -73,7 +73,7 @@ def build_digest_message(today: date, today_cases: Sequence[Case], tomorrow_case
     )
 
 
-def _format_change(case: Case, previous_date: date | None) -> str:
+def _format_change(case: Case, previous_date: date | None = None) -> str:
     status = _format_status(case)
     diary_dates = (case.effective_next_hearing, case.conflicting_next_hearing)
     if advocate_date := next((diary_date for diary_date in diary_dates if diary_date != case.next_hearing), None):

@@ -125,6 +125,16 @@ def test_25_changes_of_one_run_send_one_silent_summary(user, sent_pushes):
     assert message.body.splitlines() == ["O.S. 448/2022 · Next date Mon, 3 Mar 2025"] * 25
 
 
+def test_summary_names_both_dates_of_a_conflict(case, sent_pushes):
+    AdjournmentFactory(case=case, hearing_date=JANUARY_6, next_date=JANUARY_20, replaced_court_date=FEBRUARY_10)
+    merge_in_scheduled_run(case, CaseFactory(owner=case.owner, next_hearing=FEBRUARY_10), next_hearing=MARCH_3)
+
+    send_deferred_date_changes()
+
+    [(_, message)] = sent_pushes
+    assert "O.S. 448/2022 · Next date Mon, 3 Mar 2025 on eCourts. The diary has Mon, 20 Jan 2025." in message.body
+
+
 def test_only_change_of_run_opens_its_case(case, sent_pushes):
     merge_in_scheduled_run(case, next_hearing=MARCH_3)
 
