@@ -54,6 +54,8 @@ def merge_imported_record(case: Case, record: CourtRecord) -> None:
     # An export has no timestamp, so it cannot show that a case with court data is current.
     if case.last_synced_at is None:
         _mark_synced(case)
+    elif case.is_import_only:
+        case.last_synced_at = timezone.now()
 
 
 def build_imported_case(owner_id: UUID, record: CourtRecord) -> Case:

@@ -36,6 +36,14 @@ def test_new_case_is_usable_at_once(api_client):
     assert (case["syncState"], case["remarks"], case["clients"]) == ("synced", "1065-9000000001-D2", [])
 
 
+def test_newer_file_renews_the_import_time_of_an_unchecked_case(api_client, user):
+    CaseFactory(owner=user, cnr=CNR, is_court_confirmed=False, last_synced_at="2025-01-07T10:00Z")
+
+    post_import(api_client, build_my_cases(build_entry(**NEWER_DATES)))
+
+    assert user.cases.get().last_synced_at.date() > date(2025, 1, 7)
+
+
 def test_new_case_is_marked_as_not_checked_with_the_court(api_client):
     post_import(api_client, build_my_cases(build_entry()))
 
