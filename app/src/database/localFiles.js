@@ -1,3 +1,5 @@
+import { parseListRow } from './caseList';
+
 /**
  * A file whose bytes are on the phone.
  *
@@ -18,6 +20,12 @@ const IS_UNSENT = `upload_state IN ('queued', 'failed') AND case_id IN (SELECT i
 const HAS_RECORD = `(
   EXISTS (SELECT 1 FROM attachments WHERE case_id = local_files.case_id AND local_files.id IN (data ->> 'id', data ->> 'thumbnailKey'))
   OR EXISTS (SELECT 1 FROM judgments WHERE case_id = local_files.case_id AND local_files.id = data ->> 'id')
+)`;
+// The attachments that wait for an upload, and those that wait for their deletion on the server.
+const UNSENT_ATTACHMENTS = `(
+  SELECT id AS file_id, case_id, name, upload_state AS state FROM local_files WHERE kind = 'attachment' AND ${IS_UNSENT}
+  UNION ALL
+  SELECT data ->> 'id', case_id, data ->> 'name', 'deleted' FROM attachments WHERE data ->> 'id' IN (SELECT id FROM deleted_attachments)
 )`;
 
 const selectLocalFiles = (database, condition, params) =>
@@ -50,8 +58,14 @@ export const listObsoleteFiles = (database) =>
   );
 
 export const countUnsentFiles = async (database) => {
-  const [counts] = await database.query(`SELECT count(*) AS unsentFileCount FROM local_files WHERE kind = 'attachment' AND ${IS_UNSENT}`);
+  const [counts] = await database.query(`SELECT count(*) AS unsentFileCount FROM ${UNSENT_ATTACHMENTS}`);
   return counts;
+};
+
+/** Returns `{id, name, state, courtCase}` for each unsent attachment. `state` is "queued", "failed" or "deleted". */
+export const listUnsentFiles = async (database) => {
+  const rows = await database.query(`SELECT file_id, name, state, header FROM ${UNSENT_ATTACHMENTS} JOIN cases ON id = case_id ORDER BY name`);
+  return rows.map((row) => ({ id: row.file_id, name: row.name, state: row.state, courtCase: parseListRow(row) }));
 };
 
 export const saveLocalFile = (database, { id, kind, caseId, name, mime, sizeBytes = null }, uploadState) =>

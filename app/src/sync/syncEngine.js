@@ -1,4 +1,5 @@
 import { fetchUser } from '../api/user';
+import { ATTACHMENT_TABLES } from '../database/attachments';
 import { countUnsentFiles } from '../database/localFiles';
 import { countMutations } from '../database/outbox';
 import { getSyncValue, setSyncValue } from '../database/syncState';
@@ -37,7 +38,7 @@ const createStatusStore = async (database) => {
     status = { ...status, ...changes };
     listeners.forEach((listener) => listener());
   };
-  database.subscribe(['outbox', 'local_files'], () => countUnsent(database).then(updateStatus, (error) => updateStatus({ error })));
+  database.subscribe(['outbox', ...ATTACHMENT_TABLES], () => countUnsent(database).then(updateStatus, (error) => updateStatus({ error })));
 
   return {
     updateStatus,

@@ -1,8 +1,6 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import Paperclip from 'lucide-react-native/icons/paperclip';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import styled from 'styled-components/native';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import CardList from '../../components/CardList';
 import EmptyState from '../../components/EmptyState';
@@ -13,31 +11,37 @@ import SkeletonRows from '../../components/SkeletonRows';
 import Stack from '../../components/Stack';
 import StackHeader from '../../components/StackHeader';
 import SyncBanner from '../../components/SyncBanner';
+import { ATTACHMENT_TABLES } from '../../database/attachments';
+import { listUnsentFiles } from '../../database/localFiles';
 import { listMutations } from '../../database/outbox';
 import { useSyncStatus } from '../../state/syncStatus';
 import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { useSyncNow } from '../../state/useSyncNow';
 import { formatInstant } from '../../utils/dates';
 import { buildListSection } from '../../utils/listSections';
-import { formatCount } from '../../utils/text';
 import MutationCard from './MutationCard';
+import UnsentFileRow from './UnsentFileRow';
 
-const renderRow = (mutation) => <MutationCard mutation={mutation} />;
+const listUnsentChanges = async (database) => ({ mutations: await listMutations(database), files: await listUnsentFiles(database) });
+
+// Only a mutation has a `type`.
+const renderRow = (item) => (item.type ? <MutationCard mutation={item} /> : <UnsentFileRow file={item} />);
 
 const SyncScreen = () => {
-  const { isOnline, lastSyncedAt, unsentFileCount } = useSyncStatus();
+  const { isOnline, lastSyncedAt } = useSyncStatus();
   const syncNow = useSyncNow();
-  const { data: mutations, error, refetch } = useDatabaseQuery(listMutations, {}, ['outbox']);
+  const { data, error, refetch } = useDatabaseQuery(listUnsentChanges, {}, ['outbox', ...ATTACHMENT_TABLES]);
 
   const renderContent = () => {
     if (error) return <ErrorState title="Your changes couldn’t be read" error={error} onRetry={refetch} />;
-    if (!mutations) return <SkeletonRows rowCount={3} />;
-    if (mutations.length === 0) {
+    if (!data) return <SkeletonRows rowCount={3} />;
+    const { mutations, files } = data;
+    if (mutations.length + files.length === 0) {
       return (
         <EmptyState
           icon={CloudCheck}
           title="No changes waiting"
-          message="Dates, notes and clients that you enter offline wait here until there is a signal."
+          message="Dates, notes, clients and files that you add offline wait here until there is a signal."
         />
       );
     }
@@ -46,17 +50,15 @@ const SyncScreen = () => {
     const items = [
       ...buildListSection('Couldn’t be synced', failedMutations, 'change'),
       ...buildListSection('Waiting to sync', pendingMutations, 'change'),
+      ...buildListSection('Files', files, 'file'),
     ];
     return <CardList items={items} renderRow={renderRow} />;
   };
 
   return (
     <Screen header={<StackHeader title="Sync" subtitle={lastSyncedAt ? `Last synced ${formatInstant(lastSyncedAt)}` : 'Not synced yet'} />}>
-      <Notices gap={8}>
+      <Notices>
         <SyncBanner />
-        {unsentFileCount > 0 && (
-          <Banner icon={Paperclip} title={`${formatCount(unsentFileCount, 'file')} not uploaded yet.`} message="See Files on the case." />
-        )}
       </Notices>
       <Stack fill>{renderContent()}</Stack>
       <ScreenFooter>
