@@ -8,7 +8,7 @@ import { useDatabaseQuery } from '../../state/useDatabaseQuery';
 import { useToday } from '../../state/useToday';
 import { formatCaseNumber } from '../../utils/caseText';
 import { formatDate } from '../../utils/dates';
-import { getUpcomingDate } from '../../utils/effectiveNextHearing';
+import { getOverriddenCourtDate, getUpcomingDate } from '../../utils/effectiveNextHearing';
 import DateCheckSummary from './DateCheckSummary';
 import PortalCaseScreen from './PortalCaseScreen';
 
@@ -16,6 +16,8 @@ const describeOutcome = (courtCase, { isChecked, today }) => {
   if (courtCase.status === 'disposed') return { text: 'Disposed', isUpdated: true };
   const upcomingDate = getUpcomingDate(courtCase, today);
   if (upcomingDate) return { text: `Next date ${formatDate(upcomingDate)}`, isUpdated: true };
+  const courtDate = getOverriddenCourtDate(courtCase, today);
+  if (courtDate) return { text: `eCourts shows ${formatDate(courtDate)}`, isUpdated: false };
   return { text: isChecked ? 'No new date yet' : 'Skipped', isUpdated: false };
 };
 
