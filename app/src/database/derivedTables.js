@@ -2,6 +2,7 @@ import { getListedDates } from '../utils/effectiveNextHearing';
 import { readLocalCases } from './cases';
 import { deleteOrphanedNoteDrafts } from './noteDrafts';
 import { indexCases, removeFromIndex } from './search';
+import { setSyncValue } from './syncState';
 
 const NESTED_COLLECTIONS = ['hearings', 'judgments', 'notes', 'adjournments', 'clients', 'attachments', 'shares', 'messages'];
 // The collections that are queried across cases. Each has a table of the same name.
@@ -52,5 +53,8 @@ export const rebuildDerivedRows = async (tx, caseIds) => {
   for (const table of RECORD_TABLES) await insertChildRows(tx, table, cases, (courtCase) => courtCase[table]);
   await removeFromIndex(tx, caseIds);
   await indexCases(tx, cases);
-  if (cases.length < caseIds.length) await deleteOrphanedNoteDrafts(tx);
+  if (cases.length < caseIds.length) {
+    await deleteOrphanedNoteDrafts(tx);
+    await setSyncValue(tx, 'hasObsoleteDocuments', true);
+  }
 };

@@ -1,4 +1,4 @@
-/** @typedef {'cursor' | 'lastSyncedAt' | 'clockOffsetMs' | 'user'} SyncStateKey */
+/** @typedef {'cursor' | 'lastSyncedAt' | 'clockOffsetMs' | 'user' | 'hasObsoleteDocuments'} SyncStateKey */
 
 /** @param {SyncStateKey} key */
 export const getSyncValue = async (database, key) => {

@@ -183,6 +183,19 @@ describe('pruning', () => {
     await waitFor(() => expect(listFileNames(account.device)).toEqual([]));
   });
 
+  it.each([
+    ['removes the built documents when a pull removes a case', { removedCaseIds: ['case-1'] }, []],
+    ['keeps the built documents when a pull only changes a case', { cases: [buildCase()] }, ['Report.pdf']],
+  ])('%s', async (description, pageFields, expectedFileNames) => {
+    const account = await createTestAccount({ cases: [buildCase()] });
+    await account.device.files.write('accounts/user-1/documents/case-report/Report.pdf', '%PDF-');
+
+    await applyCasePage(account.database, buildCasePage(pageFields));
+    await pruneLocalFiles(account);
+
+    expect(listFileNames(account.device)).toEqual(expectedFileNames);
+  });
+
   it('keeps an unsent file when a pull brings its case without it', async () => {
     const { account } = await createAccountWithQueuedFile();
     await storeCases(account, [buildCase()]);

@@ -18,6 +18,9 @@ export const getAccountDirectory = ({ storageId }) => `accounts/${storageId}`;
 /** Returns the path of the file `name`, which may be any text, in `subdirectory` of the account's directory. */
 export const getAccountFilePath = (account, subdirectory, name) => `${getAccountDirectory(account)}/${subdirectory}/${sanitizeFileName(name)}`;
 
+/** Holds the PDFs and spreadsheets that the app builds. */
+export const DOCUMENTS_SUBDIRECTORY = 'documents';
+
 const getLocalFileSubdirectory = ({ id }) => `files/${id}`;
 
 /** Each local file has its own directory, because other apps show the last segment of a path as the file's name. */

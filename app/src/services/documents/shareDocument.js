@@ -1,4 +1,4 @@
-import { getAccountDirectory, getAccountFilePath } from '../../utils/filePaths';
+import { DOCUMENTS_SUBDIRECTORY, getAccountDirectory, getAccountFilePath } from '../../utils/filePaths';
 import { PDF_MIME } from '../../utils/fileTypes';
 
 const SPREADSHEET_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
@@ -14,7 +14,7 @@ const enqueuePdfBuild = ({ pdfBuilder }, options) => {
 
 /** Keeps only the latest document of each `kind`. It cannot be removed once shared, since the receiving app reads it later. */
 const preparePath = async (account, kind, fileName) => {
-  const subdirectory = `documents/${kind}`;
+  const subdirectory = `${DOCUMENTS_SUBDIRECTORY}/${kind}`;
   await account.device.files.remove(`${getAccountDirectory(account)}/${subdirectory}`);
   return getAccountFilePath(account, subdirectory, fileName);
 };
