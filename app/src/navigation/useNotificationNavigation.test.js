@@ -5,10 +5,9 @@ import { createFakeDevice } from '../../test/fakeDevice';
 import { renderApp } from '../../test/renderApp';
 import { renderSignedIn } from '../../test/renderSignedIn';
 import AppProviders from '../AppProviders';
-import { addDays, getToday } from '../utils/dates';
 import RootNavigator from './RootNavigator';
 
-const NEXT_DATE = addDays(getToday(), 20);
+const NEXT_DATE = '2027-01-31';
 
 const launchFromNotification = (target) => {
   const device = createFakeDevice();

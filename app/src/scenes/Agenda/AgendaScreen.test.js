@@ -5,9 +5,6 @@ import { countCasesByDay } from '../../database/agenda';
 
 const OTHER_CASE = { id: 'case-2', cnr: 'KAZZ010000992022', caseNumber: '99' };
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-11T06:00:00Z') }));
-afterEach(() => jest.useRealTimers());
-
 const openAgenda = async (cases) => {
   const app = await renderApp({ cases });
   await pressControl('tab', 'Diary');

@@ -3,9 +3,6 @@ import { buildAdjournment, buildCase } from '../../../test/factories';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { getCase } from '../../database/cases';
 
-beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-11T06:00:00Z') }));
-afterEach(() => jest.useRealTimers());
-
 /** Opens the sheet from the case screen, and returns a function that reads the stored case. */
 const openSheet = async (caseFields, buttonName = 'Enter next date') => {
   const { account } = await renderApp({ cases: [buildCase(caseFields)] });
