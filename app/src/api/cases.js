@@ -20,6 +20,7 @@ export const putCase = (api, caseId, body) => api.put(`/cases/${caseId}`, body, 
 export const deleteCase = (api, caseId, params) => api.delete(`/cases/${caseId}`, { params });
 
 /**
+ * @param {import('axios').AxiosInstance} api
  * @param {{caseId: string, collection: 'notes' | 'adjournments' | 'clients', recordKey: string}} record
  * @returns {Promise<Case>}
  */

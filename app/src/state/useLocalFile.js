@@ -1,15 +1,14 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useSyncStatus } from './syncStatus';
 
 /** Runs `loadFile({signal, onProgress})`, which resolves to a path on the phone. It is aborted on unmount and repeated on reconnect. */
 export const useLocalFile = (fileId, loadFile) => {
-  const queryClient = useQueryClient();
   const { isOnline } = useSyncStatus();
   const [progress, setProgress] = useState(0);
-  const queryKey = ['localFile', fileId];
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
-    queryKey,
+  const [reloadCount, setReloadCount] = useState(0);
+  const { data, error, refetch } = useQuery({
+    queryKey: ['localFile', fileId, reloadCount],
     queryFn: ({ signal }) => {
       setProgress(0);
       return loadFile({ signal, onProgress: setProgress });
@@ -21,5 +20,5 @@ export const useLocalFile = (fileId, loadFile) => {
     if (shouldDownload) refetch({ cancelRefetch: false });
   }, [shouldDownload, refetch]);
 
-  return { path: data, loadedAt: dataUpdatedAt, progress, error, reload: () => queryClient.resetQueries({ queryKey }) };
+  return { path: data, progress, error, reload: () => setReloadCount((count) => count + 1) };
 };

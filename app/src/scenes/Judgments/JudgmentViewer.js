@@ -32,7 +32,7 @@ const JudgmentViewer = ({ courtCase, judgment }) => {
   const subtitle = joinParts([JUDGMENT_KINDS[judgment.kind].name, formatShortDate(judgment.date)]);
   return (
     <FileFrame title={formatCaseNumber(courtCase)} subtitle={subtitle} path={file.path} mime={PDF_MIME}>
-      {file.path ? <PdfReader key={file.loadedAt} path={file.path} fallback={fallback} /> : <JudgmentDownloadState file={file} {...ids} />}
+      {file.path ? <PdfReader path={file.path} fallback={fallback} /> : <JudgmentDownloadState file={file} {...ids} />}
     </FileFrame>
   );
 };
