@@ -17,8 +17,8 @@ const addClient = async (phone) => {
 test('manual cases added offline reach the server with their dates', async ({ page, phone, advocate }) => {
   const nextDate = getDateFromToday(5);
   await openApp(page, advocate);
-  await setOffline(page, true);
   await pressButton(phone, 'Add a case without a CNR');
+  await setOffline(page, true);
   await fillFields(phone, MANUAL_CASE_FIELDS);
   await pickDate(phone, 'Next date', nextDate);
   await pressButton(phone, 'Save and add another');
