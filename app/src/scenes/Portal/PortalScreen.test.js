@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { buildCase, buildHearing, buildUser } from '../../../test/factories';
@@ -80,6 +80,44 @@ it('returns to Add case with its usual error when the portal does not know the C
   await postMessage({ ...RESULT_MESSAGE, pageHtml: 'This Case Code does not exists' });
 
   expect(await screen.findByText('No case found for this CNR')).toBeOnTheScreen();
+});
+
+describe('a page that is saved while another screen is open', () => {
+  /** Returns the function that delivers the server's response. */
+  const startRefresh = async ({ fakeApi }) => {
+    let resolveResponse;
+    const response = new Promise((resolve) => (resolveResponse = resolve));
+    fakeApi.setResponse(REFRESH_ROUTE, () => response);
+    await pressControl('button', 'Refresh');
+    await postMessage(RESULT_MESSAGE);
+    await screen.findByText('Reading the page');
+    return () =>
+      act(async () => {
+        resolveResponse({ data: buildCase() });
+        await jest.advanceTimersByTimeAsync(0);
+      });
+  };
+
+  it('finishes when the user returns from a notification', async () => {
+    const app = await openCase({ user: USER_WITHOUT_SOURCE });
+    const deliverResponse = await startRefresh(app);
+    await act(async () => app.device.pushGateway.press({ caseId: 'case-1' }));
+    await deliverResponse();
+
+    await pressControl('button', 'Back');
+
+    expect(await screen.findByText('Up to date with eCourts.')).toBeOnTheScreen();
+  });
+
+  it('does nothing after the user has left the portal', async () => {
+    const deliverResponse = await startRefresh(await openCase({ user: USER_WITHOUT_SOURCE }));
+    await pressControl('button', 'Back');
+
+    await deliverResponse();
+
+    expect(screen.queryByText('Up to date with eCourts.')).toBeNull();
+    expect(await screen.findByRole('button', { name: 'Case menu' })).toBeOnTheScreen();
+  });
 });
 
 describe('the check of Date awaited cases', () => {

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortalPage } from '../../services/portal/portalPage';
 import { useFormAction } from '../../state/useAction';
 import { PortalError } from '../../utils/PortalError';
@@ -7,7 +7,7 @@ import { parsePortalMessage } from '../../utils/portalMessages';
 
 /** Runs `processVisit(visit)` when the web view shows a search result, and passes its value to `onFinish`. */
 export const usePortalVisit = ({ processVisit, onFinish }) => {
-  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const webViewRef = useRef(null);
   const pageRef = useRef(null);
   // A ref, because a second message can arrive before the next render.
@@ -21,18 +21,17 @@ export const usePortalVisit = ({ processVisit, onFinish }) => {
     return pageRef.current.close;
   }, []);
 
+  // `onFinish` navigates, so it waits while a tapped notification covers this screen, and is not called once the screen is closing.
+  const finishVisit = useEffectEvent(() => onFinish(action.data));
+  useEffect(() => {
+    if (action.isSuccess && isFocused) finishVisit();
+  }, [action.isSuccess, isFocused]);
+
   const processResult = ({ pageHtml, businessDates }) => {
     if (isProcessingRef.current) return;
     isProcessingRef.current = true;
     setProgress({ step: 'record' });
-    action.mutate(
-      { pageHtml, businessDates },
-      {
-        // The screen stays mounted during its closing transition.
-        onSuccess: (value) => navigation.isFocused() && onFinish(value),
-        onError: () => (isProcessingRef.current = false),
-      }
-    );
+    action.mutate({ pageHtml, businessDates }, { onError: () => (isProcessingRef.current = false) });
   };
 
   const handleMessage = (text) => {
