@@ -6,9 +6,9 @@ import Stack from './Stack';
 import Touchable from './Touchable';
 
 /** A field that shows `text`, or `placeholder`, and opens a picker with `onPress`. */
-const SelectField = ({ label, text, placeholder, icon = ChevronDown, hint, error, disabled, onPress }) => (
+const SelectField = ({ label, text, placeholder, icon = ChevronDown, error, disabled, onPress }) => (
   <Touchable aria-label={`${label}: ${text || placeholder}`} disabled={disabled} onPress={() => onPress()}>
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} error={error}>
       <Stack fill>
         <AppText color={text ? 'text' : 'textMuted'} numberOfLines={2}>
           {text || placeholder}

@@ -1,7 +1,7 @@
 import { NO_LIMIT, parseListRow } from './caseList';
 
 export const JUDGMENT_TABLES = ['cases', 'local_files'];
-const DEFAULT_SUGGESTION_LIMIT = 5;
+const MAX_SUGGESTION_COUNT = 5;
 
 const parseRecord = (row) => ({ ...JSON.parse(row.data), caseId: row.case_id });
 
@@ -19,14 +19,14 @@ export const listJudgments = async (database, { kind = null, caseId = null, limi
 };
 
 /** Returns the clients of cases other than `caseId` whose name contains `name`: the latest record of each name and mobile. */
-export const listClientSuggestions = async (database, { name, caseId, limit = DEFAULT_SUGGESTION_LIMIT }) => {
+export const listClientSuggestions = async (database, { name, caseId }) => {
   if (!name.trim()) return [];
   const rows = await database.query(
     `SELECT case_id, data, lower(data ->> 'name') AS name, max(data ->> 'updatedAt') FROM clients
     WHERE case_id <> ?2 AND instr(name, lower(?1))
     GROUP BY name, data ->> 'mobile'
     ORDER BY instr(name, lower(?1)), name LIMIT ?3`,
-    [name.trim(), caseId, limit]
+    [name.trim(), caseId, MAX_SUGGESTION_COUNT]
   );
   return rows.map(parseRecord);
 };
@@ -39,6 +39,6 @@ export const listCourtSuggestions = async (database, { name }) => {
     WHERE establishment <> '' AND instr(lower(court), lower(?1))
     GROUP BY court, establishment
     ORDER BY count(*) DESC, court LIMIT ?2`,
-    [name.trim(), DEFAULT_SUGGESTION_LIMIT]
+    [name.trim(), MAX_SUGGESTION_COUNT]
   );
 };
