@@ -1301,8 +1301,6 @@ components:
   schemas:
     Adjournment:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         hearingDate:
           type: string
@@ -1347,7 +1345,6 @@ components:
       - updatedAt
     AdjournmentEditRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         nextDate:
           type: string
@@ -1392,8 +1389,6 @@ components:
       - signature
     Attachment:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         id:
           type: string
@@ -1477,7 +1472,6 @@ components:
       - response
     BusinessPageRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         pageHtml:
           type: string
@@ -1676,6 +1670,11 @@ components:
           format: date-time
           readOnly: true
           nullable: true
+        isImportOnly:
+          type: boolean
+          description: Whether `last_synced_at` is the time of an import, and no check
+            with the court has succeeded since.
+          readOnly: true
         label:
           type: string
           readOnly: true
@@ -1761,6 +1760,7 @@ components:
       - fir
       - hearings
       - id
+      - isImportOnly
       - judgments
       - label
       - lastBusiness
@@ -1788,7 +1788,6 @@ components:
       - year
     CaseCreateRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         id:
           type: string
@@ -1799,10 +1798,6 @@ components:
           minLength: 1
         pageHtml:
           type: string
-          nullable: true
-        nextHearing:
-          type: string
-          format: date
           nullable: true
         caseType:
           type: string
@@ -1860,6 +1855,10 @@ components:
         stage:
           type: string
           maxLength: 500
+        nextHearing:
+          type: string
+          format: date
+          nullable: true
         label:
           type: string
           maxLength: 500
@@ -1876,7 +1875,6 @@ components:
       - id
     CaseEditRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         updatedAt:
           type: string
@@ -1944,6 +1942,10 @@ components:
         stage:
           type: string
           maxLength: 500
+        nextHearing:
+          type: string
+          format: date
+          nullable: true
         label:
           type: string
           maxLength: 500
@@ -1960,7 +1962,6 @@ components:
       - updatedAt
     CaseLookupRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         pageHtml:
           type: string
@@ -2109,7 +2110,6 @@ components:
       - year
     CaseRefreshRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         pageHtml:
           type: string
@@ -2137,7 +2137,6 @@ components:
       - $ref: '#/components/schemas/CauseListPageRequest'
     CauseListPageRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         pageHtml:
           type: string
@@ -2145,7 +2144,6 @@ components:
       - pageHtml
     CauseListQueryRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         establishmentCode:
           type: string
@@ -2174,7 +2172,6 @@ components:
       - kind
     CauseListRow:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         itemNumber:
           type: integer
@@ -2204,7 +2201,6 @@ components:
       - respondent
     ChangePage:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         cases:
           type: array
@@ -2226,8 +2222,6 @@ components:
       - removedCaseIds
     Client:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         id:
           type: string
@@ -2267,7 +2261,6 @@ components:
       - updatedAt
     ClientEditRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         name:
           type: string
@@ -2338,7 +2331,6 @@ components:
       - name
     DateChangeAcknowledgementRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         dateChangedAt:
           type: string
@@ -2347,7 +2339,6 @@ components:
       - dateChangedAt
     DateConflict:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         caseId:
           type: string
@@ -2443,8 +2434,6 @@ components:
       - status
     Hearing:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         id:
           type: string
@@ -2481,8 +2470,6 @@ components:
       - purpose
     HearingNote:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         id:
           type: string
@@ -2510,7 +2497,6 @@ components:
       - updatedAt
     ImportRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         file:
           type: string
@@ -2527,7 +2513,6 @@ components:
       - file
     ImportResult:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         createdCount:
           type: integer
@@ -2551,8 +2536,6 @@ components:
       - updatedCount
     Judgment:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         id:
           type: string
@@ -2591,8 +2574,6 @@ components:
       - title
     MessageLog:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         id:
           type: string
@@ -2647,7 +2628,6 @@ components:
       - status
     NewMessageRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         id:
           type: string
@@ -2681,7 +2661,6 @@ components:
       - id
     NewShareRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         kind:
           enum:
@@ -2702,7 +2681,6 @@ components:
       - kind
     NoteEditRequest:
       type: object
-      description: Fields are declared, and `validated_data` is keyed, in snake_case.
       properties:
         text:
           type: string
@@ -2722,8 +2700,6 @@ components:
       - updatedAt
     Notification:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         id:
           type: integer
@@ -2812,8 +2788,6 @@ components:
       - credential
     PreviewHearing:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         date:
           type: string
@@ -2841,8 +2815,6 @@ components:
       - purpose
     PreviewOrder:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         kind:
           enum:
@@ -2917,8 +2889,6 @@ components:
       - user
     Share:
       type: object
-      description: Every field is read-only, which makes the OpenAPI schema mark it
-        as always present.
       properties:
         id:
           type: string
@@ -2989,6 +2959,7 @@ components:
         autoSmsEnabled:
           type: boolean
           readOnly: true
+          title: Automated SMS enabled
         autoSmsRequested:
           type: boolean
           readOnly: true
