@@ -7,7 +7,7 @@ from django.db.models.functions import JSONObject
 
 from accounts.models import User
 from cases.access import get_readable_cases
-from cases.models import Adjournment, Case, Client, Hearing, HearingNote, Judgment
+from cases.models import Adjournment, Case, CaseAccess, Client, Hearing, HearingNote, Judgment
 from cases.serializers import HearingSerializer
 from files.models import Attachment
 from messaging.models import MessageLog
@@ -29,7 +29,8 @@ def pull_changes(user: User, since: str) -> ChangePage:
     epoch = get_epoch()
     revision = parse_revision(since, epoch) if since else 0
     # Access rows are read before the cases: a write in between gets a later revision and is pulled again.
-    accesses = list(user.case_accesses.filter(revision__gt=revision).order_by("revision")[: PAGE_SIZE + 1])
+    changed_accesses = CaseAccess.objects.filter(user=user, revision__gt=revision).order_by("revision")
+    accesses = list(changed_accesses.values_list("case_id", "is_removed", "revision", named=True)[: PAGE_SIZE + 1])
     page_accesses = accesses[:PAGE_SIZE]
     case_ids = [access.case_id for access in page_accesses if not access.is_removed]
     return ChangePage(
