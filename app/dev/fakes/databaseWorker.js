@@ -24,7 +24,10 @@ const connections = [];
 const methods = {
   open: async (pool, { name }) => {
     await pool.reserveMinimumCapacity(pool.getFileCount() + FILES_PER_DATABASE);
-    connections.push(new pool.OpfsSAHPoolDb(`/${name}`));
+    const connection = new pool.OpfsSAHPoolDb(`/${name}`);
+    // Browser file access is slow. These avoid a file check for each statement and a new journal for each transaction.
+    connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
+    connections.push(connection);
     return connections.length - 1;
   },
   execute: (pool, { connectionId, sql, params }) => ({
