@@ -15,9 +15,18 @@ const NoCases = ({ role }) => {
   const user = useUser();
   const refreshControl = usePullToRefresh();
   const { hasCompletedFirstPull } = useSyncStatus();
-  const addButton = <Button label="Add case by CNR" icon={Plus} onPress={() => navigation.navigate('AddCase')} />;
 
-  if (!hasCompletedFirstPull) return <NotSyncedYet>{role === 'owner' && addButton}</NotSyncedYet>;
+  const ownerActions = (
+    <>
+      <Button label="Add case by CNR" icon={Plus} onPress={() => navigation.navigate('AddCase')} />
+      {hasCompletedFirstPull && (
+        <Button label="Import from the eCourts app" icon={Download} variant="soft" onPress={() => navigation.navigate('Import')} />
+      )}
+      <Button label="Add a case without a CNR" variant="text" onPress={() => navigation.navigate('AddManualCase')} />
+    </>
+  );
+
+  if (!hasCompletedFirstPull) return <NotSyncedYet>{role === 'owner' && ownerActions}</NotSyncedYet>;
   if (role === 'advocate') {
     return (
       <EmptyState
@@ -34,9 +43,7 @@ const NoCases = ({ role }) => {
       title="Start your diary"
       message="Add a case by its CNR and its hearings, orders and next date come with it."
       refreshControl={refreshControl}>
-      {addButton}
-      <Button label="Import from the eCourts app" icon={Download} variant="soft" onPress={() => navigation.navigate('Import')} />
-      <Button label="Add a case without a CNR" variant="text" onPress={() => navigation.navigate('AddManualCase')} />
+      {ownerActions}
     </EmptyState>
   );
 };
