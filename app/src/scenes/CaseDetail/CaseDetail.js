@@ -15,8 +15,8 @@ const CaseTabs = createMaterialTopTabNavigator();
 
 const renderTabBar = (props) => <CaseTabBar {...props} />;
 
-const CaseDetail = ({ courtCase }) => {
-  const [tabName, setTabName] = useState('Hearings');
+const CaseDetail = ({ courtCase, initialTabName = 'Hearings' }) => {
+  const [tabName, setTabName] = useState(initialTabName);
   const [isHistoryScrolled, setIsHistoryScrolled] = useState(false);
   const hadBadge = useDateChangeAcknowledgement(courtCase);
 

@@ -3,7 +3,7 @@ import CaseDetail from './CaseDetail';
 
 const CaseDetailScreen = ({ route }) => (
   <CaseLoader key={route.params.caseId} caseId={route.params.caseId}>
-    {(courtCase) => <CaseDetail courtCase={courtCase} />}
+    {(courtCase) => <CaseDetail courtCase={courtCase} initialTabName={route.params.screen} />}
   </CaseLoader>
 );
 

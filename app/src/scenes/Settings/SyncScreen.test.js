@@ -12,4 +12,5 @@ it('leads from a failed upload to the files of its case', async () => {
   await pressControl('button', /O\.S\. 448\/2022 · Upload failed/);
 
   expect(await screen.findByRole('tab', { name: 'Files', selected: true })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Notify client' })).toBeNull();
 });
