@@ -1,5 +1,5 @@
 const { formatDate, getDateFromToday } = require('./support/dates');
-const { getCaseRows, getPanelItems, openApp, openTab, pressButton, setOffline } = require('./support/preview');
+const { getCaseRows, getPanelItems, openApp, openCase, openTab, pressButton, setOffline } = require('./support/preview');
 const { getNotificationBanner, openRegisteredApp, setPermission } = require('./support/reminders');
 const { runJob, updateCourtRecord } = require('./support/server');
 const { expect, test } = require('./support/test');
@@ -20,6 +20,20 @@ test('a date change sends a push, shows the badge and moves the calendar event',
   await expect(getPanelItems(page, 'Delivered notifications')).toContainText('Date updated: O.S. 448/2022');
   await expect(getCaseRows(phone, 'O.S. 448/2022')).toContainText('Date changed');
   await expect(getPanelItems(page, 'Calendar events')).toContainText(formatDate(nextHearing));
+});
+
+test('Refresh reports a new date in a toast, and its push is listed without a banner', async ({ page, phone, advocate }) => {
+  const { cnr } = await advocate.addCase();
+  const nextHearing = getDateFromToday(40);
+  await openRegisteredApp(page, advocate);
+  await openCase(phone, 'O.S. 448/2022');
+  await updateCourtRecord(cnr, { nextHearing });
+
+  await pressButton(phone, 'Refresh');
+
+  await expect(phone.getByText(`eCourts now shows ${formatDate(nextHearing)}.`)).toBeVisible();
+  await expect(getPanelItems(page, 'Delivered notifications')).toContainText('Date updated: O.S. 448/2022');
+  expect(await getNotificationBanner(page).count()).toBe(0);
 });
 
 test('a push missed offline arrives on reconnect and opens its case', async ({ page, phone, advocate }) => {
