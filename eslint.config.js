@@ -23,7 +23,7 @@ const restrictImports = (files, directories) => ({
 });
 
 module.exports = [
-  { ignores: ['api/.venv/', 'api/var/', 'app/android/', 'app/ios/', '**/*.d.ts', 'playwright-report/', 'test-results/'] },
+  { ignores: ['api/.venv/', 'api/var/', 'app/android/', 'app/build/', 'app/ios/', '**/*.d.ts', 'playwright-report/', 'test-results/'] },
   js.configs.recommended,
   ...reactNativeConfig,
   {
