@@ -19,8 +19,8 @@ test('a case is added through the portal, refreshed to a new date, and its busin
   await updateCourtRecord(cnr, { nextHearing });
   await pressButton(phone, 'Refresh');
   await submitCaptcha(page);
-  await expect(phone.getByText('Up to date with eCourts.')).toBeVisible();
-  await expect(phone.getByText(formatDate(nextHearing)).first()).toBeVisible();
+  await expect(phone.getByText(`eCourts now shows ${formatDate(nextHearing)}.`)).toBeVisible();
+  await expect(phone.getByText(formatDate(nextHearing), { exact: true }).first()).toBeVisible();
 
   await pressButton(phone, 'Get all business');
   await submitCaptcha(page);
