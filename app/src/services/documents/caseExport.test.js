@@ -48,6 +48,14 @@ describe('spreadsheet', () => {
     expect(rows).toMatchObject([{ 'Next date': undefined, 'Previous date': { w: '08 Jan 2027' }, Status: { v: 'Date awaited' } }]);
   });
 
+  it('gives the last day that the advocate recorded as the previous date of a manual case', async () => {
+    const adjournments = [buildAdjournment({ kind: 'heard', hearingDate: '2027-01-07', nextDate: '2027-02-15' })];
+
+    const { rows } = await exportSpreadsheet({ cnr: null, nextHearing: null, lastHearingDate: null, adjournments });
+
+    expect(rows).toMatchObject([{ 'Previous date': { w: '07 Jan 2027' } }]);
+  });
+
   it('gives both dates of a conflict', async () => {
     const { rows } = await exportSpreadsheet(CONFLICT_FIELDS);
 
