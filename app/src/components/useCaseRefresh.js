@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getUser } from '../database/user';
-import { refreshCase } from '../services/cases';
+import { refreshCaseWithoutBanner } from '../services/reminders/reminders';
 import { useAccount } from '../state/session';
 import { useToast } from '../state/toast';
 import { useAction } from '../state/useAction';
@@ -42,7 +42,7 @@ export const useCaseRefresh = (courtCase, scope = 'record') => {
 
   return useAction(async () => {
     if (!(await hasCourtSource(account))) return openPortal();
-    const refreshedCase = await refreshCase(account, { caseId: courtCase.id });
+    const refreshedCase = await refreshCaseWithoutBanner(account, { caseId: courtCase.id });
     // A server that lost its source since the previous sync answers with the unchanged case.
     return (await hasCourtSource(account)) ? reportResult(refreshedCase) : openPortal();
   });

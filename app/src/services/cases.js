@@ -9,7 +9,6 @@ import { pickFields } from '../utils/objects';
 import { buildAdjournmentMutation } from './adjournments';
 import { listUnsentMutations, sendCaseRequest } from './caseRequests';
 import { commitEdit, editCase, enqueueEdit, enqueueMutation, readOwnCase } from './edits';
-import { runWithoutCaseBanner } from './reminders/reminders';
 
 /** The user already has the CNR as the case `caseId`. */
 export class DuplicateCnrError extends Error {
@@ -90,9 +89,7 @@ export const correctCnr = async (account, { caseId, cnr }) => {
 
 /** Has the server read the court's record again, and pulls the result. Returns the server's case, whose `syncError` reports a court failure. */
 export const refreshCase = (account, { caseId, pageHtml }) =>
-  sendCaseRequest(account, caseId, (serverCaseId) =>
-    runWithoutCaseBanner(account, serverCaseId, () => postCaseRefresh(account.api, serverCaseId, { pageHtml }))
-  );
+  sendCaseRequest(account, caseId, (serverCaseId) => postCaseRefresh(account.api, serverCaseId, { pageHtml }));
 
 export const deleteCase = (account, { caseId }) => commitEdit(account, async (tx) => enqueueDeletion(account, tx, await readOwnCase(tx, caseId)));
 

@@ -2,7 +2,8 @@
 import { putBusinessPage } from '../../api/business';
 import { resolveCaseId } from '../../database/cases';
 import { PortalError } from '../../utils/PortalError';
-import { addCaseByCnr, previewCase, refreshCase } from '../cases';
+import { addCaseByCnr, previewCase } from '../cases';
+import { refreshCaseWithoutBanner } from '../reminders/reminders';
 import { formatPortalDate } from './portalPage';
 
 /** Returns the distinct dates of the hearings whose business has not been fetched, newest first. */
@@ -28,7 +29,7 @@ const fetchLatestBusinessPage = async (record, visit) => {
 };
 
 export const saveCasePage = async (account, caseId, { pageHtml }) => {
-  const courtCase = await refreshCase(account, { caseId, pageHtml });
+  const courtCase = await refreshCaseWithoutBanner(account, { caseId, pageHtml });
   if (courtCase.syncError) throw new PortalError(courtCase.syncError === 'not_found' ? 'case_not_found' : 'refused');
   return courtCase;
 };

@@ -1,7 +1,9 @@
 import { AppState } from 'react-native';
+import { resolveCaseId } from '../../database/cases';
 import { getUser } from '../../database/user';
 import { createLiveConnection } from '../../sync/liveConnection';
 import { createTaskQueue } from '../../utils/taskQueue';
+import { refreshCase } from '../cases';
 import { invalidateCalendarCache, syncCalendar } from './calendarSync';
 import { scheduleDigests } from './digests';
 import { hideCaseBanners, receivePushes, updatePushToken } from './pushes';
@@ -40,11 +42,11 @@ export const refreshReminders = (account) => runTasks(account, ALL_TASKS);
 /** Rejects when the calendar cannot be written. */
 export const refreshCalendar = (account) => runTask(account, syncCalendar);
 
-/** Runs `sendRequest`, a check of `caseId` whose result the user is waiting for, so that the push it causes does not cover that result. */
-export const runWithoutCaseBanner = async (account, caseId, sendRequest) => {
-  const restoreBanners = hideCaseBanners(caseId);
+/** `refreshCase` for a user who is waiting for its result, which the banner of the push that it causes would cover. */
+export const refreshCaseWithoutBanner = async (account, { caseId, pageHtml }) => {
+  const restoreBanners = hideCaseBanners(await resolveCaseId(account.database, caseId));
   try {
-    return await sendRequest();
+    return await refreshCase(account, { caseId, pageHtml });
   } finally {
     runTasks(account, [receivePushes]).then(restoreBanners);
   }

@@ -9,9 +9,8 @@ import { renderSignedIn } from '../../../test/renderSignedIn';
 import { syncInBackground } from '../../state/backgroundSync';
 import { restoreAccount } from '../../state/sessionLifecycle';
 import { addDays, getToday } from '../../utils/dates';
-import { refreshCase } from '../cases';
 import { saveSession } from '../session';
-import { refreshReminders, stopReminders, waitForReminders } from './reminders';
+import { refreshCaseWithoutBanner, refreshReminders, stopReminders, waitForReminders } from './reminders';
 
 const NEXT_DATE = addDays(getToday(), 5);
 const UPCOMING_CASE = buildCase({ nextHearing: NEXT_DATE });
@@ -57,7 +56,7 @@ it('shows a push once when its acknowledgement is lost', async () => {
 describe('a push during the user’s own check of case-1', () => {
   const checkCase = (account, fakeApi) => {
     fakeApi.setResponse('POST /cases/case-1/refresh', { data: UPCOMING_CASE });
-    return act(() => refreshCase(account, { caseId: 'case-1' }).then(() => waitForReminders(account)));
+    return act(() => refreshCaseWithoutBanner(account, { caseId: 'case-1' }).then(() => waitForReminders(account)));
   };
 
   it.each([
