@@ -72,5 +72,5 @@ export const fetchServerCases = async ({ token }) => {
 export const readPhoneCases = async ({ database }) => {
   const rows = await database.query('SELECT id FROM cases');
   const cases = await Promise.all(rows.map(({ id }) => getCase(database, { caseId: id })));
-  return sortById(cases.map(({ nextDateSource, nextPurpose, isFetched, ...courtCase }) => courtCase));
+  return sortById(cases.map(({ nextDateSource, nextPurpose, isFetched, lastHeardDate, hasUnnotifiedClient, ...courtCase }) => courtCase));
 };
