@@ -46,6 +46,7 @@ test('empty list and add case', async ({ page, phone, advocate }) => {
   await cnrField.fill(generateCnr());
   await captureScreen(page, 'add-case-offline');
   await pressButton(phone, 'Save');
+  await expect(phone.getByText('CNR saved.')).toBeVisible();
   await captureScreen(page, 'case-pending-fetch');
   await setOffline(page, false);
   await expect(phone.getByText('Check the CNR')).toBeVisible();
@@ -68,7 +69,7 @@ test('case list and case', async ({ page, phone }) => {
   await expect(getCaseRows(phone, 'O.S.').first()).toBeVisible();
   await captureScreen(page, 'cases');
 
-  await openCase(phone, 'O.S.');
+  await openCase(phone, 'O.S. 448/2022');
   await captureScreen(page, 'case-hearings');
   await pressButton(phone, 'Details');
   await captureScreen(page, 'case-details');

@@ -5,7 +5,9 @@ import AppText from './AppText';
 import HighlightedText from './HighlightedText';
 import Stack from './Stack';
 
-/** The title of a case on one line. The longer name is shortened first, so that it never pushes the other one out. */
+const MAX_ONE_LINE_LENGTH = 32;
+
+/** The title of a case in a row. One name never pushes the other out: long names get a line each, and on one line the longer is shortened. */
 const PartiesLine = ({ courtCase, query }) => {
   if (!hasNamedParty(courtCase) || !courtCase.petitioner || !courtCase.respondent) {
     return <HighlightedText variant="bodyBold" numberOfLines={1} text={formatCaseTitle(courtCase)} query={query} />;
@@ -13,6 +15,15 @@ const PartiesLine = ({ courtCase, query }) => {
 
   const petitioner = toTitleCase(formatPartyName(courtCase.petitioner));
   const respondent = toTitleCase(formatPartyName(courtCase.respondent));
+  if (petitioner.length + respondent.length > MAX_ONE_LINE_LENGTH) {
+    return (
+      <>
+        <HighlightedText variant="bodyBold" numberOfLines={1} text={petitioner} query={query} />
+        <HighlightedText variant="bodyBold" numberOfLines={1} text={`vs ${respondent}`} query={query} />
+      </>
+    );
+  }
+
   const isPetitionerLonger = petitioner.length > respondent.length;
   return (
     <Stack horizontal>

@@ -1,6 +1,8 @@
+import { toTitleCase } from './courtText';
 import { formatCount, joinParts } from './text';
 
 export const MASKED_NAME = 'XXXXXXX';
+const MAX_SHORT_NAME_LENGTH = 44;
 
 /** "O.S. 448/2022", or the CNR of a case that has no number yet. */
 export const formatCaseNumber = ({ caseType, caseNumber, year, cnr }) =>
@@ -28,6 +30,18 @@ export const formatCaseTitle = (courtCase) => {
   if (!courtCase.isFetched) return courtCase.syncError === 'not_found' ? 'No case found for this CNR' : 'Waiting for the court record';
   return formatParties(courtCase) || 'Parties not recorded';
 };
+
+const formatDisplayName = (name) => (name === MASKED_NAME ? name : toTitleCase(name));
+
+const shortenName = (name) => (name.length > MAX_SHORT_NAME_LENGTH ? `${name.slice(0, MAX_SHORT_NAME_LENGTH).replace(/\s\S*$/, '')}…` : name);
+
+/** The title for a screen's header, where a long petitioner must leave room for the respondent. */
+export const formatShortCaseTitle = (courtCase) =>
+  formatCaseTitle({
+    ...courtCase,
+    petitioner: shortenName(formatDisplayName(courtCase.petitioner)),
+    respondent: formatDisplayName(courtCase.respondent),
+  });
 
 /** "II Addl. Senior Civil Judge, Mysuru". Many court names already end in their district. */
 export const formatCourt = ({ court, establishment, district }) => {

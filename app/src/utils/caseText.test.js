@@ -1,5 +1,5 @@
 import { buildCase } from '../../test/factories';
-import { formatCaseNumber, formatCaseTitle, formatCourt, formatParties } from './caseText';
+import { formatCaseNumber, formatCaseTitle, formatCourt, formatParties, formatShortCaseTitle } from './caseText';
 
 const MASKED_CASE = buildCase({ petitioner: 'XXXXXXX', respondent: 'XXXXXXX', label: 'Anita’s matter', isFetched: true });
 
@@ -27,4 +27,10 @@ it('keeps the label out of the parties of a masked case', () => {
 
 it('does not repeat a district that the court name contains', () => {
   expect(formatCourt(buildCase({ court: 'JMFC, DEVAGIRI' }))).toBe('JMFC, DEVAGIRI');
+});
+
+it('shortens a long petitioner at a word in the short title', () => {
+  const courtCase = buildCase({ petitioner: 'SRI LAKSHMI VENKATESHWARA HOUSE BUILDING CO-OPERATIVE SOCIETY LIMITED' });
+
+  expect(formatShortCaseTitle(courtCase)).toBe('Sri Lakshmi Venkateshwara House Building… vs Suresh Kumar');
 });

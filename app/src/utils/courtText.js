@@ -18,7 +18,7 @@ const capitalizeWord = (word, offset) => {
  * Returns a name that the court typed in capitals in title case, which fits more of it in a row. Other text is unchanged.
  * Documents, messages and the Case details screen keep the court's own spelling.
  */
-export const toTitleCase = (text) => (/[a-z]/.test(text) ? text : text.replace(/[A-Z]+(?:'S\b)?/g, capitalizeWord));
+export const toTitleCase = (text) => (/[a-z]/.test(text) ? text : text.replace(/[A-Z]+(?:'S\b)?/g, capitalizeWord).replace(/ ,/g, ','));
 
 /** Gives "EVIDENCE." and "evidence" alike as "Evidence". */
 export const formatStage = (stage) =>

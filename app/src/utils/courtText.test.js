@@ -3,6 +3,7 @@ import { formatStage, toTitleCase } from './courtText';
 it.each([
   ['CCH28 XIV ADDL. CITY CIVIL AND SESSIONS JUDGE', 'CCH28 XIV Addl. City Civil and Sessions Judge'],
   ['PRL. SENIOR CIVIL JUDGE AND ACJM', 'Prl. Senior Civil Judge and ACJM'],
+  ['CIVIL JUDGE , MYSURU', 'Civil Judge, Mysuru'],
   ['M/S. NANDI MILLS PVT LTD', 'M/S. Nandi Mills Pvt Ltd'],
   ["THE FARMER'S BANK", "The Farmer's Bank"],
   ["K. R. D'SOUZA S/O RAVI", "K. R. D'Souza S/O Ravi"],

@@ -1,6 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import AppIcon from '../../components/AppIcon';
@@ -12,7 +12,10 @@ import { useSession } from '../../state/session';
 import CodeForm from './CodeForm';
 import EmailForm from './EmailForm';
 
+const SHORT_SCREEN_HEIGHT = 720;
+
 const SignInScreen = () => {
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardVisibility();
   const scrollViewRef = useRef(null);
@@ -38,10 +41,12 @@ const SignInScreen = () => {
         onLayout={revealForm}
         onContentSizeChange={revealForm}>
         <Introduction>
-          <BrandMark size={72} />
-          <AppText variant="display" color="onHeader" role="heading">
-            Peshi
-          </AppText>
+          <Stack horizontal={isShortScreen} gap={16}>
+            <BrandMark size={isShortScreen ? 56 : 72} />
+            <AppText variant="display" color="onHeader" role="heading">
+              Peshi
+            </AppText>
+          </Stack>
           <AppText variant="lead" color="onHeaderMuted">
             {'Your case diary, in step with\nthe court record.'}
           </AppText>

@@ -5,7 +5,8 @@ import AppText from '../../components/AppText';
 import CompactHeader from '../../components/CompactHeader';
 import LinkButton from '../../components/LinkButton';
 import Stack from '../../components/Stack';
-import { formatCaseNumber, formatCaseTitle, formatCourt, hasNamedParty } from '../../utils/caseText';
+import { formatCaseNumber, formatShortCaseTitle, formatCourt, hasNamedParty } from '../../utils/caseText';
+import { toTitleCase } from '../../utils/courtText';
 import { joinParts } from '../../utils/text';
 import CaseMenuButton from './CaseMenuButton';
 import CaseReportButton from './CaseReportButton';
@@ -21,7 +22,7 @@ const formatReference = (courtCase) =>
 
 const CaseHeader = ({ courtCase, isExpanded }) => {
   const navigation = useNavigation();
-  const titles = isExpanded ? {} : { title: formatCaseNumber(courtCase), subtitle: formatCaseTitle(courtCase) };
+  const titles = isExpanded ? {} : { title: formatCaseNumber(courtCase), subtitle: formatShortCaseTitle(courtCase) };
 
   const actions = (
     <>
@@ -40,12 +41,12 @@ const CaseHeader = ({ courtCase, isExpanded }) => {
             {formatReference(courtCase)}
           </AppText>
           <AppText variant="heading" color="onHeader" role="heading" numberOfLines={3}>
-            {formatCaseTitle(courtCase)}
+            {formatShortCaseTitle(courtCase)}
           </AppText>
           <Stack horizontal gap={12}>
             <Stack fill>
               <AppText variant="small" color="onHeaderMuted" numberOfLines={1}>
-                {formatCourt(courtCase)}
+                {formatCourt({ ...courtCase, court: toTitleCase(courtCase.court) })}
               </AppText>
             </Stack>
             <LinkButton

@@ -16,11 +16,11 @@ const ClientCard = ({ client, onEdit }) => {
   const { links } = useDevice();
   const call = useAction(() => links.openDialer(client.mobile));
   const chat = useAction(() => links.openWhatsApp(client.mobile));
-  const mobileLine = joinParts([formatMobile(client.mobile), client.botOptIn && 'WhatsApp bot on']);
+  const contactLines = joinParts([formatMobile(client.mobile), client.email, client.botOptIn && 'WhatsApp bot on'], '\n');
 
   return (
     <Surface>
-      <ListRow leading={<Avatar name={client.name} />} title={client.name} subtitle={joinParts([mobileLine, client.email], '\n')} onPress={onEdit} />
+      <ListRow leading={<Avatar name={client.name} />} title={client.name} subtitle={contactLines} onPress={onEdit} />
       <Footer gap={10}>
         {Boolean(client.notes) && (
           <AppText variant="small" numberOfLines={3}>

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText';
 import LinkButton from '../../components/LinkButton';
 import Stack from '../../components/Stack';
 import { useAdjournmentRemoval } from '../../components/useAdjournmentRemoval';
+import { formatStage } from '../../utils/courtText';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import TimelineCard from './TimelineCard';
@@ -24,7 +25,7 @@ const AdjournmentCard = ({ courtCase, adjournment }) => {
       <Stack horizontal gap={12}>
         <Stack fill>
           <AppText variant="small" color="textMuted">
-            {joinParts([purpose, `Entered by ${isOwner ? 'you' : courtCase.ownerName}`, STATUS_LABELS[status]])}
+            {joinParts([formatStage(purpose), `Entered by ${isOwner ? 'you' : courtCase.ownerName}`, STATUS_LABELS[status]])}
           </AppText>
         </Stack>
         {isOwner && status === 'active' && <LinkButton label="Remove" aria-label="Remove my date" color="accent" onPress={removal.mutate} />}

@@ -18,7 +18,7 @@ import { useAccount } from '../../state/session';
 import { useToast } from '../../state/toast';
 import { useAction, useFormAction } from '../../state/useAction';
 import { useNoteDraft } from '../../state/useNoteDraft';
-import { formatCaseNumber, formatCaseTitle } from '../../utils/caseText';
+import { formatCaseNumber, formatShortCaseTitle } from '../../utils/caseText';
 import { formatDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
 import { NOTE_TEXT_SCHEMA } from '../../utils/textSchemas';
@@ -64,7 +64,7 @@ const HearingNoteForm = ({ courtCase, hearingDate, drafts }) => {
   const header = (
     <CompactHeader
       title="Hearing note"
-      subtitle={joinParts([formatCaseNumber(courtCase), formatCaseTitle(courtCase)])}
+      subtitle={joinParts([formatCaseNumber(courtCase), formatShortCaseTitle(courtCase)])}
       actions={Boolean(getNote(courtCase, hearingDate).text) && <IconButton icon={Trash} label="Delete note" onPress={deletion.mutate} />}
     />
   );

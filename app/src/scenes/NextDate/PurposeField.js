@@ -4,14 +4,15 @@ import AppText from '../../components/AppText';
 import ChipGroup from '../../components/ChipGroup';
 import Stack from '../../components/Stack';
 import TextField from '../../components/TextField';
+import { formatStage } from '../../utils/courtText';
 
 const COMMON_PURPOSES = ['Evidence', 'Arguments', 'Orders'];
 const OTHER_OPTION = { value: '', label: 'Other' };
 
 const buildOptions = (currentPurpose) => {
-  const commonPurposes = COMMON_PURPOSES.filter((purpose) => purpose.toLowerCase() !== currentPurpose.toLowerCase());
+  const commonPurposes = COMMON_PURPOSES.filter((purpose) => purpose !== formatStage(currentPurpose));
   const purposes = [currentPurpose, ...commonPurposes].filter(Boolean);
-  return [...purposes.map((purpose) => ({ value: purpose, label: purpose })), OTHER_OPTION];
+  return [...purposes.map((purpose) => ({ value: purpose, label: formatStage(purpose) })), OTHER_OPTION];
 };
 
 /** The form field `purpose`: the case's current stage, a common one, or typed text. */

@@ -9,7 +9,7 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenFooter from '../../components/ScreenFooter';
 import StackHeader from '../../components/StackHeader';
-import { formatCaseNumber, formatCaseTitle } from '../../utils/caseText';
+import { formatCaseNumber, formatShortCaseTitle } from '../../utils/caseText';
 import { buildListSection } from '../../utils/listSections';
 
 const DateCheckSummary = ({ outcomes }) => {
@@ -23,7 +23,7 @@ const DateCheckSummary = ({ outcomes }) => {
       title={formatCaseNumber(courtCase)}
       onPress={() => navigation.navigate('CaseDetail', { caseId: courtCase.id })}>
       <AppText variant="small" color="textMuted" numberOfLines={1}>
-        {formatCaseTitle(courtCase)}
+        {formatShortCaseTitle(courtCase)}
       </AppText>
       <AppText variant="smallBold" color={isUpdated ? 'primary' : 'warning'}>
         {text}

@@ -1,4 +1,4 @@
-import { formatCaseNumber, formatCaseTitle } from '../../utils/caseText';
+import { formatCaseNumber, formatShortCaseTitle } from '../../utils/caseText';
 import { joinParts } from '../../utils/text';
 import PortalScreen from './PortalScreen';
 
@@ -6,7 +6,7 @@ import PortalScreen from './PortalScreen';
 const PortalCaseScreen = ({ courtCase, ...portalScreenProps }) => (
   <PortalScreen
     cnr={courtCase.cnr}
-    subtitle={joinParts([formatCaseNumber(courtCase), courtCase.isFetched && formatCaseTitle(courtCase)])}
+    subtitle={joinParts([formatCaseNumber(courtCase), courtCase.isFetched && formatShortCaseTitle(courtCase)])}
     {...portalScreenProps}
   />
 );

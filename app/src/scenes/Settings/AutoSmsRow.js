@@ -28,7 +28,7 @@ const AutoSmsRow = () => {
 
   const sendRequest = useAction(async () => {
     await requestAutoSms(account);
-    showToast('Request sent');
+    showToast('Request sent.');
   });
 
   const confirmRequest = async () => {
