@@ -24,10 +24,8 @@ export const removeFromIndex = async (tx, caseIds) => {
   await tx.query(`DELETE FROM ${entries}`, [JSON.stringify(caseIds)]);
 };
 
-/** Adds or replaces the index entries of whole `cases`, each with its `clients`. */
+/** Adds the index entries of whole `cases`, each with its `clients`. The caller removes their previous entries. */
 export const indexCases = async (tx, cases) => {
-  const caseIds = cases.map(({ id }) => id);
-  await removeFromIndex(tx, caseIds);
   await tx.query('INSERT INTO search_entries (case_id, sort_key) SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
     JSON.stringify(cases.map((courtCase) => [courtCase.id, getSortKey(courtCase)])),
   ]);
