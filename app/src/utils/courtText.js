@@ -10,8 +10,9 @@ const isAcronym = (word) =>
   (!WORDS_WITHOUT_VOWEL.has(word) && (word.length <= 2 || !/[AEIOUY]/.test(word)));
 
 const capitalizeWord = (word, offset) => {
-  if (MINOR_WORDS.has(word) && offset > 0) return word.toLowerCase();
-  return isAcronym(word) && !MINOR_WORDS.has(word) ? word : word[0] + word.slice(1).toLowerCase();
+  const capitalizedWord = word[0] + word.slice(1).toLowerCase();
+  if (MINOR_WORDS.has(word)) return offset === 0 ? capitalizedWord : word.toLowerCase();
+  return isAcronym(word) ? word : capitalizedWord;
 };
 
 /**
